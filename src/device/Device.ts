@@ -44,7 +44,8 @@ export interface LocationService {
 export type PhotoResult =
   /** `fileName` identifies a JPEG that is already in the FileStore. */
   | { status: 'picked'; fileName: string }
-  | { status: 'cancelled' | 'denied' | 'failed' };
+  /** `failed`: the camera is unavailable, or the file is not a readable image. */
+  | { status: 'cancelled' | 'denied' | 'failed' | 'storage_full' };
 
 export interface Camera {
   pickPhoto(source: 'camera' | 'library'): Promise<PhotoResult>;

@@ -1,0 +1,47 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type {
+  AsyncKeyValueStorage,
+  CacheStorage,
+  KeyValueStorage,
+} from '../Device';
+
+export function createLocalStorage(prefix: string): KeyValueStorage {
+  return {
+    getItem: key => localStorage.getItem(prefix + key),
+    setItem: (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: key => localStorage.removeItem(prefix + key),
+    listKeys: () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
+    onExternalChange(listener) {
+      function handleStorageEvent({ key }: StorageEvent): void {
+        if (key?.startsWith(prefix)) {
+          listener(key.slice(prefix.length));
+        }
+      }
+      window.addEventListener('storage', handleStorageEvent);
+      return () => window.removeEventListener('storage', handleStorageEvent);
+    },
+  };
+}
+
+/** Browsers have no keychain, so the same-origin policy protects these values. */
+export function createSecureStorage(prefix: string): AsyncKeyValueStorage {
+  const storage = createLocalStorage(prefix);
+  return {
+    getItem: async key => storage.getItem(key),
+    setItem: async (key, value) => storage.setItem(key, value),
+    removeItem: async key => storage.removeItem(key),
+  };
+}
+
+export function createIndexedDbCache(databaseName: string): CacheStorage {
+  const store = createStore(databaseName, 'entries');
+  return {
+    getItem: async key => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: key => del(key, store),
+    listKeys: () => keys<string>(store),
+  };
+}
