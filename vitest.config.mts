@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: 'server/test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
     // Each worker opens connection pools; PostgreSQL allows 100 by default.
     maxWorkers: 3,
   },

@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+
+/**
+ * Returns the URL of `databaseName` on the developer's PostgreSQL server: the one
+ * in DATABASE_URL, or else the one that `psql` would connect to.
+ */
+export function getDatabaseUrl(databaseName: string): string {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = process.env;
+  if (DATABASE_URL) {
+    return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
+  }
+  const socketDirectory = SOCKET_DIRECTORIES.find(directory =>
+    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+  );
+  const parameters = new URLSearchParams({
+    host: PGHOST ?? socketDirectory ?? 'localhost',
+    port: PGPORT,
+    user: PGUSER ?? userInfo().username,
+  });
+  return `postgres:///${databaseName}?${parameters}`;
+}
+
+/** Runs one statement in the maintenance database `postgres`. */
+export async function queryServer<Row extends pg.QueryResultRow>(
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  await client.connect();
+  try {
+    return (await client.query<Row>(sql, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
+  await queryServer(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
+  return getDatabaseUrl(databaseName);
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await queryServer(
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+  );
+}

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import type { PoolClient, QueryConfig } from 'pg';
+import type { EntityManager } from 'typeorm';
+
+const toPropertyName = memoize((columnName: string) => camelCase(columnName));
+
+const getStatementName = memoize((sql: string) =>
+  createHash('sha1').update(sql).digest('hex'),
+);
+
+/** A database connection. The rows of raw queries have camelCase keys. */
+export class Connection {
+  constructor(private readonly client: PoolClient) {}
+
+  query<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
+    return this.execute({ text, values });
+  }
+
+  /** Plans `text` once for each connection. For constant SQL on hot paths. */
+  queryPrepared<Row>(text: string, values: unknown[]): Promise<Row[]> {
+    return this.execute({ name: getStatementName(text), text, values });
+  }
+
+  private async execute<Row>(config: QueryConfig): Promise<Row[]> {
+    const { rows } = await this.client.query<Record<string, unknown>>(config);
+    return rows.map(
+      row => mapKeys(row, (_value, key) => toPropertyName(key)) as Row,
+    );
+  }
+}
+
+export class Transaction extends Connection {
+  /** Run in order as the last statements of the transaction. */
+  readonly beforeCommitHooks: (() => Promise<void>)[] = [];
+  /** Run only if the commit succeeded. Must not throw. */
+  readonly afterCommitHooks: (() => void)[] = [];
+
+  constructor(
+    client: PoolClient,
+    /** Omits `save` and `remove`, which open and commit a transaction of their own. */
+    readonly manager: Omit<EntityManager, 'save' | 'remove' | 'transaction'>,
+  ) {
+    super(client);
+  }
+}

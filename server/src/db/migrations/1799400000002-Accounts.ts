@@ -1,0 +1,101 @@
+import { ForwardMigration } from './ForwardMigration';
+import { ACTOR_USER_ID, ANY_ROLE, createPolicies, IS_ADMIN } from './policies';
+
+const IS_OWN_ROW = `user_id = ${ACTOR_USER_ID}`;
+
+export class Accounts1799400000002 extends ForwardMigration {
+  readonly name = 'Accounts1799400000002';
+  protected readonly sql = `
+    CREATE TABLE companies (
+      id uuid PRIMARY KEY,
+      name text NOT NULL,
+      time_zone text NOT NULL,
+      subscription_until timestamptz(3),
+      created_at timestamptz(3) NOT NULL DEFAULT now()
+    );
+    ${createPolicies('companies', { select: ANY_ROLE, update: IS_ADMIN })}
+
+    CREATE TABLE users (
+      id uuid PRIMARY KEY,
+      company_id uuid NOT NULL REFERENCES companies,
+      role text NOT NULL CHECK (role IN ('admin', 'cleaner', 'customer')),
+      customer_id uuid,
+      name text NOT NULL,
+      email text NOT NULL,
+      active boolean NOT NULL DEFAULT true,
+      language text NOT NULL DEFAULT 'en',
+      mail_reports boolean NOT NULL DEFAULT false,
+      password_hash text,
+      last_seen_at timestamptz(3),
+      created_at timestamptz(3) NOT NULL DEFAULT now(),
+      UNIQUE (company_id, id),
+      CONSTRAINT users_email_key UNIQUE (email, company_id),
+      CHECK ((role = 'customer') = (customer_id IS NOT NULL))
+    );
+    CREATE INDEX ON users (customer_id);
+    ${createPolicies('users', { select: `${IS_ADMIN} OR id = ${ACTOR_USER_ID}`, insert: IS_ADMIN, update: IS_ADMIN, delete: `${IS_ADMIN} AND role = 'customer'` })}
+
+    CREATE TABLE sessions (
+      id uuid PRIMARY KEY,
+      company_id uuid NOT NULL,
+      user_id uuid NOT NULL,
+      token_hash text NOT NULL UNIQUE,
+      last_used_at timestamptz(3) NOT NULL DEFAULT now(),
+      FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+    );
+    CREATE INDEX ON sessions (user_id);
+    ${createPolicies('sessions', { select: `${IS_ADMIN} OR ${IS_OWN_ROW}`, delete: `${IS_ADMIN} OR ${IS_OWN_ROW}` })}
+
+    CREATE TABLE login_events (
+      id uuid PRIMARY KEY,
+      company_id uuid NOT NULL,
+      user_id uuid NOT NULL,
+      at timestamptz(3) NOT NULL DEFAULT now(),
+      device_id text NOT NULL,
+      device_name text,
+      lat double precision,
+      lng double precision,
+      FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+    );
+    CREATE INDEX ON login_events (company_id, at, id);
+    CREATE INDEX ON login_events (user_id, at, id);
+    ${createPolicies('login_events', { select: IS_ADMIN })}
+
+    -- Holds each applied Idempotency-Key and writeId.
+    CREATE TABLE applied_writes (
+      company_id uuid NOT NULL,
+      user_id uuid NOT NULL,
+      key text NOT NULL,
+      request text,
+      applied_at timestamptz(3) NOT NULL DEFAULT now(),
+      PRIMARY KEY (user_id, key)
+    );
+    ${createPolicies('applied_writes', { select: IS_OWN_ROW, insert: IS_OWN_ROW })}
+
+    -- SECURITY DEFINER because it runs before an actor is known.
+    CREATE FUNCTION authenticate_session(hash text) RETURNS TABLE (
+      session_id uuid, user_id uuid, role text, name text, language text, company_id uuid,
+      customer_id uuid, customer_active boolean, time_zone text, subscription_until timestamptz
+    ) LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    DECLARE
+      previous_use timestamptz;
+    BEGIN
+      SELECT s.id, u.id, u.role, u.name, u.language, u.company_id, u.customer_id,
+             (SELECT active FROM customers WHERE id = u.customer_id),
+             c.time_zone, c.subscription_until, s.last_used_at
+      INTO session_id, user_id, role, name, language, company_id, customer_id,
+           customer_active, time_zone, subscription_until, previous_use
+      FROM sessions s JOIN users u ON u.id = s.user_id JOIN companies c ON c.id = u.company_id
+      WHERE s.token_hash = hash AND u.active AND s.last_used_at > now() - interval '30 days';
+      IF NOT FOUND THEN
+        RETURN;
+      END IF;
+      -- Throttled, so that most requests authenticate without a write.
+      IF previous_use < now() - interval '1 minute' THEN
+        UPDATE users SET last_seen_at = now() WHERE id = user_id;
+        UPDATE sessions SET last_used_at = now() WHERE id = session_id;
+      END IF;
+      RETURN NEXT;
+    END $$;
+  `;
+}

@@ -1,0 +1,52 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { LIMITS, MINUTE_MS } from '@spruceline/contract';
+import type { FastifyReply } from 'fastify';
+import type { Settings } from '../settings';
+import { sendProblem } from './ProblemFilter';
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  // react-native-web inserts its style sheet at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export function createFastifyAdapter(settings: Settings): FastifyAdapter {
+  return new FastifyAdapter({
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: (_address, hopIndex) => hopIndex < settings.trustedProxyCount,
+    requestTimeout: 5 * MINUTE_MS,
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendProblem(reply, error),
+  });
+}
+
+export async function registerPlugins(
+  app: NestFastifyApplication,
+): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: CONTENT_SECURITY_POLICY,
+    },
+  });
+  // Each multipart route sets its own `fileSize` limit.
+  await app.register(multipart, { limits: { files: 1, fields: 10 } });
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('onRequest', (_request, reply, done) => {
+      // Responses hold one user's records, and devices are shared.
+      reply.header('cache-control', 'no-store');
+      done();
+    });
+}

@@ -1,0 +1,17 @@
+import { resolve } from 'node:path';
+import { createServer } from './createServer';
+import { ConfigurationError, readSettings } from './settings';
+
+try {
+  const settings = readSettings(process.env);
+  const server = await createServer(settings, {
+    webDirectory: resolve(import.meta.dirname, '../web'),
+  });
+  console.log(`Spruceline is listening on ${server.url}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.close());
+  }
+} catch (error) {
+  console.error(error instanceof ConfigurationError ? error.message : error);
+  process.exit(1);
+}
