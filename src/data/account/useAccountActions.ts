@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import type { SignInInput } from '../../sync/Client';
+import { useClient } from '../core/clientContexts';
+
+interface AccountActions {
+  signIn(input: SignInInput): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  signOut(): Promise<void>;
+  /** Reads the user and the company again, for example after a purchase. */
+  refreshSession(): Promise<void>;
+  setServerUrl(url: string): void;
+}
+
+export function useAccountActions(): AccountActions {
+  const client = useClient();
+  return useMemo(
+    () => ({
+      signIn: input => client.signIn(input),
+      requestCode: email => client.requestCode(email),
+      signOut: () => client.signOut(),
+      refreshSession: async () => {
+        await client.account.getState().userSync?.refreshSession();
+      },
+      setServerUrl: url => client.setServerUrl(url),
+    }),
+    [client],
+  );
+}

@@ -1,0 +1,64 @@
+import type { Page } from '@spruceline/contract';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import type { QueryParams } from '../../api/ApiClient';
+import type { ApiError } from '../../api/ApiError';
+import { useApi } from './useApi';
+
+interface PagedQueryOptions {
+  /** Must include every value of `params`. */
+  queryKey: QueryKey;
+  path: string;
+  params?: QueryParams;
+  enabled?: boolean;
+}
+
+export interface PagedList<Item> {
+  items: Item[];
+  /** True while there is neither data nor an error. */
+  isLoading: boolean;
+  /** The error of the latest request. `items` may still hold cached data. */
+  error: ApiError | null;
+  refetch(): Promise<unknown>;
+  hasMore: boolean;
+  loadMore(): void;
+  isLoadingMore: boolean;
+}
+
+/** Reads a route that answers `{items, nextCursor}`. */
+export function usePagedQuery<Item>({
+  queryKey,
+  path,
+  params,
+  enabled = true,
+}: PagedQueryOptions): PagedList<Item> {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    enabled,
+  });
+  const { data, hasNextPage, fetchNextPage } = query;
+  const items = useMemo(
+    () => data?.pages.flatMap(page => page.items) ?? [],
+    [data],
+  );
+  const loadMore = useCallback(() => {
+    if (hasNextPage) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [hasNextPage, fetchNextPage]);
+
+  return {
+    items,
+    isLoading: query.isLoading,
+    error: query.error,
+    refetch: query.refetch,
+    hasMore: hasNextPage,
+    loadMore,
+    isLoadingMore: query.isFetchingNextPage,
+  };
+}

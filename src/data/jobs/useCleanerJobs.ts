@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { ApiError } from '../../api/ApiError';
+import { sortJobs } from '../../sync/jobs/jobLists';
+import {
+  getJobSummaryViews,
+  type JobSummaryView,
+} from '../../sync/jobs/jobViews';
+import {
+  getScheduleOptions,
+  selectScheduledJobs,
+} from '../../sync/jobs/schedule';
+import { useSession } from '../account/useSession';
+import { useUserContext } from '../core/clientContexts';
+import { useStructuralSharing } from '../core/useStructuralSharing';
+import { useUnsentWork } from '../core/useUnsentWork';
+
+interface CleanerJobs {
+  /** From yesterday to 7 days ahead, and every running job, earliest first. */
+  items: JobSummaryView[];
+  isLoading: boolean;
+  /** False until the jobs have been loaded once on this device. */
+  hasData: boolean;
+  /** The error of the latest request. `items` may still hold cached data. */
+  error: ApiError | null;
+  refetch(): Promise<unknown>;
+}
+
+export function useCleanerJobs(): CleanerJobs {
+  const context = useUserContext();
+  const work = useUnsentWork();
+  const { zoneOffsets } = useSession().company;
+  const { data, isLoading, error, refetch } = useQuery(
+    getScheduleOptions(context),
+  );
+  const items = useMemo(() => {
+    const jobs = getJobSummaryViews(context, data ?? [], work);
+    return sortJobs(selectScheduledJobs(jobs, zoneOffsets), 'asc');
+  }, [context, data, work, zoneOffsets]);
+  return {
+    items: useStructuralSharing(items),
+    isLoading,
+    hasData: data !== undefined,
+    error,
+    refetch,
+  };
+}

@@ -1,0 +1,97 @@
+import type { Unsubscribe } from '../../device/Device';
+import type { Write } from '../../store/Write';
+import { BackgroundTask } from '../BackgroundTask';
+import { isJobWrite } from '../jobs/jobWrites';
+import type { UserContext } from '../UserContext';
+import { retryItems } from './outboxActions';
+import { getHoldMs } from './selectBatch';
+import { refreshQueriesOfWrite, sendOutbox } from './sendOutbox';
+import { Uploader } from './Uploader';
+
+/** An admin's refused edit is not retried unasked: it could apply days later. */
+function isRetriedAutomatically(write: Write): boolean {
+  return (
+    write.failure?.code === 'subscription_inactive' ||
+    (write.failure?.isBlocking === true && isJobWrite(write))
+  );
+}
+
+/** Decides when writes and uploads are sent. */
+export class OutboxSync {
+  private readonly uploader: Uploader;
+  private readonly sendTask: BackgroundTask;
+  private readonly uploadTask: BackgroundTask;
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(private readonly context: UserContext) {
+    this.uploader = new Uploader(context, () => this.uploadTask.schedule());
+    this.sendTask = this.createTask('outbox', () => this.sendWrites());
+    this.uploadTask = this.createTask('uploads', () =>
+      this.uploader.sendUploads(),
+    );
+  }
+
+  start(): void {
+    const { device, outbox, uploads } = this.context;
+    this.subscriptions = [
+      outbox.store.subscribe(() => this.sendNow()),
+      uploads.store.subscribe(() => this.sendNow()),
+      device.connectivity.onChange(() => this.sendNow()),
+      outbox.watchOtherTabs(write =>
+        refreshQueriesOfWrite(this.context, write),
+      ),
+      uploads.watchOtherTabs(),
+    ];
+    this.sendNow();
+  }
+
+  stop(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.sendTask.stop();
+    this.uploadTask.stop();
+    this.uploader.stop();
+  }
+
+  sendNow(): void {
+    const { device, outbox, uploads } = this.context;
+    if (!device.connectivity.isOnline()) {
+      return;
+    }
+    if (outbox.getItems().length > 0) {
+      this.sendTask.schedule();
+    }
+    if (uploads.getItems().length > 0) {
+      this.uploadTask.schedule();
+    }
+  }
+
+  /** Retries refused work whose cause may be mended: all of it, or one job's. */
+  retryRefusedWork(jobId?: string): void {
+    const writes = this.context.outbox
+      .getItems()
+      .filter(isRetriedAutomatically)
+      .filter(write => jobId === undefined || write.recordId === jobId);
+    retryItems(
+      this.context,
+      writes.map(write => write.id),
+    );
+  }
+
+  private createTask(name: string, run: () => Promise<void>): BackgroundTask {
+    const { device, keyPrefix } = this.context;
+    return new BackgroundTask(async () => {
+      if (device.connectivity.isOnline()) {
+        await device.runExclusive(keyPrefix + name, run);
+      }
+    });
+  }
+
+  private sendWrites(): Promise<void> {
+    this.context.outbox
+      .getItems()
+      .map(getHoldMs)
+      .filter(holdMs => holdMs > 0)
+      .forEach(holdMs => this.sendTask.schedule(holdMs));
+    return sendOutbox(this.context);
+  }
+}

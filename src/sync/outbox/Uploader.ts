@@ -1,0 +1,114 @@
+import { LIMITS, MINUTE_MS } from '@spruceline/contract';
+import { getErrorCode } from '../../api/ApiError';
+import { getBackoffMs } from '../../api/getBackoffMs';
+import type { PendingUpload } from '../../store/PendingUpload';
+import { getSignOutReason, isWriteRefusal } from '../signOutReasons';
+import type { UserContext } from '../UserContext';
+
+const INITIAL_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 10 * MINUTE_MS;
+
+/** Sends the images of confirmed writes, one at a time. */
+export class Uploader {
+  /** The backoff timer of each upload that waits for its next try, by id. */
+  private readonly backoffTimers = new Map<
+    string,
+    ReturnType<typeof setTimeout>
+  >();
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly onUploadDue: () => void,
+  ) {}
+
+  /** Rejects if an attempt did not reach the server. */
+  async sendUploads(): Promise<void> {
+    const skippedIds = new Set<string>();
+    let upload = this.selectUpload(skippedIds);
+    while (upload) {
+      try {
+        await this.sendUpload(upload);
+      } catch (error) {
+        if (await this.countsAsTry(error)) {
+          this.recordFailedTry(upload, error);
+        } else {
+          skippedIds.add(upload.id);
+        }
+      }
+      upload = this.selectUpload(skippedIds);
+    }
+    if (skippedIds.size > 0) {
+      throw new Error(`${skippedIds.size} uploads did not reach the server`);
+    }
+  }
+
+  stop(): void {
+    this.backoffTimers.forEach(timer => clearTimeout(timer));
+  }
+
+  private selectUpload(skippedIds: Set<string>): PendingUpload | undefined {
+    const { outbox, uploads } = this.context;
+    // A write that is resent after a restart queues its image again.
+    const attachedIds = new Set(
+      outbox.getItems().map(write => write.attachment?.targetId),
+    );
+    return uploads
+      .getItems()
+      .find(
+        ({ id, failure }) =>
+          !failure &&
+          !skippedIds.has(id) &&
+          !attachedIds.has(id) &&
+          !this.backoffTimers.has(id),
+      );
+  }
+
+  private async sendUpload(upload: PendingUpload): Promise<void> {
+    const { api, device, jobCache, uploads } = this.context;
+    const file = await device.files.getUploadPart(upload.localPath);
+    if (file === null) {
+      uploads.update([upload.id], () => ({
+        failure: { code: 'file_missing' },
+      }));
+      return;
+    }
+    const form = new FormData();
+    form.append('kind', upload.kind);
+    form.append('targetId', upload.targetId);
+    // React Native's FormData takes a file descriptor in place of a Blob.
+    form.append('file', file as Blob);
+    const { url } = await api.post<{ url: string }>('/uploads', form);
+    jobCache.storeImageUrl(upload.jobId, upload.targetId, url);
+    uploads.remove([upload.id]);
+    await device.files.deleteFile(upload.localPath);
+  }
+
+  private async countsAsTry(error: unknown): Promise<boolean> {
+    const code = getErrorCode(error);
+    if (code === 'timeout') {
+      return this.context.api.get('/health').then(
+        () => true,
+        () => false,
+      );
+    }
+    return code !== 'offline' && getSignOutReason(code) === null;
+  }
+
+  private recordFailedTry({ id, tries }: PendingUpload, error: unknown): void {
+    const tryCount = tries + 1;
+    if (isWriteRefusal(error) || tryCount >= LIMITS.uploadTries) {
+      const failure = { code: getErrorCode(error) };
+      this.context.uploads.update([id], () => ({ tries: tryCount, failure }));
+      return;
+    }
+    const timer = setTimeout(
+      () => {
+        this.backoffTimers.delete(id);
+        this.onUploadDue();
+      },
+      getBackoffMs(tryCount, INITIAL_BACKOFF_MS, MAX_BACKOFF_MS),
+    );
+    this.backoffTimers.set(id, timer);
+    this.context.uploads.update([id], () => ({ tries: tryCount }));
+  }
+}

@@ -1,0 +1,106 @@
+import type {
+  ChangeTasksResult,
+  Irregularity,
+  Job,
+  ProblemCode,
+} from '@spruceline/contract';
+import type { Write } from '../../store/Write';
+import { jobKeys } from '../jobs/jobKeys';
+import { isTaskWrite } from '../jobs/jobWrites';
+import { isWriteRefusal } from '../signOutReasons';
+import type { UserContext } from '../UserContext';
+import type { Batch } from './selectBatch';
+
+function storeReply(context: UserContext, write: Write, reply: unknown): void {
+  if (write.reply === 'job') {
+    context.jobCache.storeJob(reply as Job);
+  } else if (write.reply === 'irregularity') {
+    context.jobCache.storeIrregularity(reply as Irregularity);
+  } else if (write.reply) {
+    const { queryKey } = write.reply;
+    // A response in flight may predate the write.
+    void context.queryClient.cancelQueries({ queryKey, exact: true });
+    context.queryClient.setQueryData(queryKey, reply);
+  }
+}
+
+async function queueAttachment(
+  { device, uploads }: UserContext,
+  { attachment, recordId, summary, createdAt }: Write,
+  reply: unknown,
+): Promise<void> {
+  if (!attachment) {
+    return;
+  }
+  const id = attachment.targetId;
+  if (attachment.kind === 'signature' && (reply as Job).signatureId !== id) {
+    // A partner's signature arrived first, so this image has no record.
+    await device.files.deleteFile(attachment.localPath);
+  } else if (!uploads.getItems().some(upload => upload.id === id)) {
+    uploads.append([
+      { ...attachment, id, jobId: recordId, summary, createdAt, tries: 0 },
+    ]);
+  }
+}
+
+async function sendWrite(context: UserContext, write: Write): Promise<void> {
+  const { id, method, path, body } = write;
+  const headers = { 'Idempotency-Key': id };
+  const reply = await context.api.request({ method, path, body, headers });
+  storeReply(context, write, reply);
+  await queueAttachment(context, write, reply);
+  context.outbox.updateInMemory([id], () => ({ isConfirmed: true }));
+}
+
+async function sendTaskWrites(
+  { api, jobCache, outbox }: UserContext,
+  batch: Batch,
+): Promise<void> {
+  const [{ path, recordId }] = batch;
+  const result = await api.patch<ChangeTasksResult>(path, {
+    changes: batch.map(({ id, body }) => ({ ...body, writeId: id })),
+  });
+  const codes = new Map(
+    result.refused.map(({ writeId, code }) => [writeId, code]),
+  );
+  const isCached = jobCache.storeTaskChanges(recordId, result);
+  outbox.update([...codes.keys()], ({ id }) => {
+    const code = codes.get(id) as ProblemCode;
+    // `not_found` names a task that was removed; the job can still be finished.
+    const isBlocking = code !== 'not_found' && isMendable(code);
+    return { failure: { code, isBlocking } };
+  });
+  outbox.updateInMemory(
+    batch.map(write => write.id).filter(id => !codes.has(id)),
+    () => ({
+      isConfirmed: true,
+      invalidates: isCached ? [] : [jobKeys.detail(recordId)],
+    }),
+  );
+}
+
+/** A completed job never reopens, but it still accepts some later writes. */
+function isMendable(code: string): boolean {
+  return code !== 'job_completed';
+}
+
+/** Marks each write confirmed or failed. Rejects if the batch must be resent. */
+export async function sendBatch(
+  context: UserContext,
+  batch: Batch,
+): Promise<void> {
+  try {
+    await (isTaskWrite(batch[0])
+      ? sendTaskWrites(context, batch)
+      : sendWrite(context, batch[0]));
+  } catch (error) {
+    if (!isWriteRefusal(error)) {
+      throw error;
+    }
+    const failure = { code: error.code, isBlocking: isMendable(error.code) };
+    context.outbox.update(
+      batch.map(write => write.id),
+      () => ({ failure }),
+    );
+  }
+}

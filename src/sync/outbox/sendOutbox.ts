@@ -1,0 +1,67 @@
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import { uniq, uniqBy } from 'es-toolkit';
+import type { Write } from '../../store/Write';
+import { isPinned, refreshQueries } from '../cache/queryUpdates';
+import type { UserContext } from '../UserContext';
+import { selectBatch } from './selectBatch';
+import { sendBatch } from './sendBatch';
+
+function findQueries(context: UserContext, queryKeys: QueryKey[]): Query[] {
+  const queryCache = context.queryClient.getQueryCache();
+  return uniq(
+    uniqBy(queryKeys, queryKey => hashKey(queryKey)).flatMap(queryKey =>
+      queryCache.findAll({ queryKey }),
+    ),
+  );
+}
+
+/**
+ * A confirmed write stays in the outbox until the stored cache has its effect,
+ * so that neither a slow refetch nor a restart shows the state before it.
+ */
+async function removeConfirmedWrites(context: UserContext): Promise<void> {
+  const writes = context.outbox.getItems().filter(write => write.isConfirmed);
+  if (writes.length === 0) {
+    return;
+  }
+  const queries = findQueries(
+    context,
+    writes.flatMap(write => write.invalidates ?? []),
+  );
+  // These are not refetched, and would show their old data when mounted again.
+  queries
+    .filter(query => query.getObserversCount() === 0 && !isPinned(query))
+    .forEach(query => context.queryClient.getQueryCache().remove(query));
+  if (!(await refreshQueries(queries))) {
+    throw new Error('A query of a confirmed write could not be refetched');
+  }
+  await context.cachePersister.flush();
+  context.outbox.remove(writes.map(write => write.id));
+}
+
+/** Sends every write that is due. Rejects if any must be tried again. */
+export async function sendOutbox(context: UserContext): Promise<void> {
+  const skippedRecordIds = new Set<string>();
+  let batch = selectBatch(context.outbox.getItems(), skippedRecordIds);
+  while (batch !== null) {
+    try {
+      await sendBatch(context, batch);
+    } catch {
+      skippedRecordIds.add(batch[0].recordId);
+    }
+    batch = selectBatch(context.outbox.getItems(), skippedRecordIds);
+  }
+  await removeConfirmedWrites(context);
+  if (skippedRecordIds.size > 0) {
+    throw new Error(`Writes of ${skippedRecordIds.size} records were not sent`);
+  }
+}
+
+/** Refetches the queries of a write whose reply went to another tab. */
+export function refreshQueriesOfWrite(
+  context: UserContext,
+  { reply, invalidates = [] }: Write,
+): void {
+  const replyKeys = typeof reply === 'object' ? [reply.queryKey] : [];
+  void refreshQueries(findQueries(context, [...replyKeys, ...invalidates]));
+}
