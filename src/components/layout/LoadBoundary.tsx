@@ -1,0 +1,54 @@
+import {
+  Component,
+  Suspense,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { Translation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../ui/EmptyState';
+
+interface State {
+  hasFailed: boolean;
+}
+
+/** Waits for lazily loaded code and strings, and offers Retry if loading or rendering throws. */
+export class LoadBoundary extends Component<PropsWithChildren, State> {
+  override state: State = { hasFailed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    return (
+      <Suspense>
+        {this.state.hasFailed ? this.renderFailure() : this.props.children}
+      </Suspense>
+    );
+  }
+
+  private renderFailure(): ReactNode {
+    return (
+      <Translation>
+        {t => (
+          <View role="alert" style={styles.failure}>
+            <EmptyState
+              icon="circle-exclamation"
+              title={t('state.errorTitle')}
+              message={t('state.crashMessage')}
+              action={{
+                label: t('actions.retry'),
+                onPress: () => this.setState({ hasFailed: false }),
+              }}
+            />
+          </View>
+        )}
+      </Translation>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  failure: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,71 @@
+import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+} from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DARK_THEME, LIGHT_THEME } from '../../theme/themes';
+import { useAppearance } from '../../theme/useAppearance';
+import type { IconName } from '../ui/Icon';
+
+/** The Material icon names that Paper and its date pickers request. */
+const PAPER_ICONS: Record<string, IconName> = {
+  close: 'xmark',
+  'menu-down': 'caret-down',
+  'menu-up': 'caret-up',
+  'pencil-outline': 'pen',
+  'calendar-blank': 'calendar',
+  'keyboard-outline': 'keyboard',
+  'clock-outline': 'clock',
+};
+
+/** Material glyphs fill about two thirds of their box; FontAwesome's fill all of it. */
+const MATERIAL_GLYPH_RATIO = 2 / 3;
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => (
+    <FontAwesome6
+      aria-hidden
+      iconStyle="solid"
+      name={PAPER_ICONS[name] ?? (name as IconName)}
+      size={size * MATERIAL_GLYPH_RATIO}
+      color={color}
+    />
+  ),
+};
+
+/** Applies the chosen theme, and keeps every screen clear of the keyboard and side notches. */
+export function ThemedRoot({ children }: PropsWithChildren): ReactNode {
+  const systemScheme = useColorScheme();
+  const { themeChoice } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const isDark =
+    (themeChoice === 'system' ? systemScheme : themeChoice) === 'dark';
+  const theme = isDark ? DARK_THEME : LIGHT_THEME;
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.root,
+          {
+            backgroundColor: theme.tokens.canvas,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </PaperProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useColors } from '../../theme/useColors';
+
+interface Props extends Pick<
+  PressableProps,
+  | 'role'
+  | 'aria-label'
+  | 'aria-busy'
+  | 'aria-checked'
+  | 'aria-expanded'
+  | 'aria-selected'
+  | 'accessibilityHint'
+  | 'testID'
+> {
+  onPress: () => void;
+  onLongPress?: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a role, keyboard focus, and hover and press feedback. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  children,
+  ...pressableProps
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <TouchableRipple
+      {...pressableProps}
+      role={role}
+      onPress={() => onPress()}
+      rippleColor={colors.ripple}
+      underlayColor={colors.ripple}
+      style={[styles.clip, style]}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+});

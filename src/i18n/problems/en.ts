@@ -1,0 +1,12 @@
+import type { ErrorCode } from '../errorCode';
+import accounts from './accounts/en.json';
+import common from './common/en.json';
+import customers from './customers/en.json';
+import jobs from './jobs/en.json';
+
+export default {
+  ...common,
+  ...accounts,
+  ...customers,
+  ...jobs,
+} satisfies Record<ErrorCode, string>;

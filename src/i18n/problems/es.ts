@@ -1,0 +1,12 @@
+import type { ErrorCode } from '../errorCode';
+import accounts from './accounts/es.json';
+import common from './common/es.json';
+import customers from './customers/es.json';
+import jobs from './jobs/es.json';
+
+export default {
+  ...common,
+  ...accounts,
+  ...customers,
+  ...jobs,
+} satisfies Record<ErrorCode, string>;

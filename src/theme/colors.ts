@@ -1,0 +1,45 @@
+export const LIGHT_COLORS = {
+  canvas: '#ffffff',
+  card: '#ffffff',
+  surface: '#f4f4f5',
+  band: '#ebebeb',
+  hairline: '#e4e4e7',
+  fieldEdge: '#878787',
+  ink: '#000000',
+  inkMuted: '#666666',
+  action: '#08820e',
+  onAction: '#ffffff',
+  accent: '#07750d',
+  wash: '#cee8d7',
+  danger: '#ab1e3e',
+  dangerAction: '#ab1e3e',
+  caution: '#a95205',
+  info: '#0066da',
+  track: '#d4d4d4',
+  ripple: 'rgba(0, 0, 0, 0.12)',
+  backdrop: 'rgba(0, 0, 0, 0.45)',
+  transparent: 'transparent',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  canvas: '#000000',
+  card: '#121212',
+  surface: '#1b1a1b',
+  band: '#171717',
+  hairline: '#303030',
+  fieldEdge: '#666666',
+  ink: '#ffffff',
+  inkMuted: '#9a9a9a',
+  accent: '#3ad04b',
+  wash: '#232725',
+  danger: '#ee6a87',
+  caution: '#f87a0c',
+  info: '#4d9fff',
+  track: '#303030',
+  ripple: 'rgba(255, 255, 255, 0.16)',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+};

@@ -1,0 +1,5 @@
+/** Calendar days (YYYY-MM-DD), both included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
