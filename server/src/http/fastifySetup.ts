@@ -12,8 +12,8 @@ import { sendProblem } from './ProblemFilter';
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
   imgSrc: ["'self'", 'blob:', 'data:'],
-  // react-native-web inserts its style sheet at run time.
-  styleSrc: ["'self'", "'unsafe-inline'"],
+  // The hash of the empty <style> element that react-native-web fills by CSSOM.
+  styleSrc: ["'self'", "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='"],
   objectSrc: ["'none'"],
   baseUri: ["'none'"],
   formAction: ["'self'"],
