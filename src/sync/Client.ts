@@ -2,6 +2,7 @@ import type { LoginResult } from '@spruceline/contract';
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiClient } from '../api/ApiClient';
+import { normalizeServerUrl } from '../api/normalizeServerUrl';
 import type { Device, Unsubscribe } from '../device/Device';
 import { AccountStorage, type Credentials } from '../store/AccountStorage';
 import { LocationTracker } from './LocationTracker';
@@ -17,6 +18,8 @@ export interface SignInInput {
   code?: string;
   companyId?: string;
 }
+
+export type ServerUrlError = 'invalid' | 'insecure';
 
 interface AccountState {
   serverUrl: string;
@@ -36,6 +39,7 @@ export class Client {
   constructor(
     defaultServerUrl: string,
     readonly device: Device,
+    private readonly allowsHttp = false,
   ) {
     this.accountStorage = new AccountStorage(device);
     this.locationTracker = new LocationTracker(device.location);
@@ -67,11 +71,18 @@ export class Client {
     this.account.getState().userSync?.setForeground(isForeground);
   }
 
-  /** Sets the server of the next sign-in. */
-  setServerUrl(url: string): void {
-    const serverUrl = url.trim().replace(/\/+$/, '');
+  /** Sets the server of the next sign-in, or returns why `text` is refused. */
+  setServerUrl(text: string): ServerUrlError | null {
+    const serverUrl = normalizeServerUrl(text);
+    if (serverUrl === null) {
+      return 'invalid';
+    }
+    if (serverUrl.startsWith('http:') && !this.allowsHttp) {
+      return 'insecure';
+    }
     this.accountStorage.saveServerUrl(serverUrl);
     this.account.setState({ serverUrl });
+    return null;
   }
 
   createApi(accessToken?: string): ApiClient {

@@ -27,6 +27,7 @@ export class LocationTracker {
   private watcherCount = 0;
   private isForeground = true;
   private isPrompting = false;
+  private hasPrompted = false;
   private stopDeviceWatch: Unsubscribe | null = null;
 
   constructor(private readonly service: LocationService) {}
@@ -43,12 +44,21 @@ export class LocationTracker {
 
   async requestPermission(): Promise<PermissionStatus> {
     this.isPrompting = true;
+    this.hasPrompted = true;
     this.store.setState({ permission: null });
     const permission = await this.service.requestPermission().finally(() => {
       this.isPrompting = false;
     });
     this.setPermission(permission);
     return permission;
+  }
+
+  /** Android reports a first refusal as undetermined, so this asks once a launch. */
+  async requestPermissionOnce(): Promise<void> {
+    const permission = await this.service.getPermission();
+    if (permission === 'undetermined' && !this.hasPrompted) {
+      await this.requestPermission();
+    }
   }
 
   setForeground(isForeground: boolean): void {

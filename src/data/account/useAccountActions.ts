@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { SignInInput } from '../../sync/Client';
+import type { ServerUrlError, SignInInput } from '../../sync/Client';
 import { useClient } from '../core/clientContexts';
 
 interface AccountActions {
@@ -8,7 +8,8 @@ interface AccountActions {
   signOut(): Promise<void>;
   /** Reads the user and the company again, for example after a purchase. */
   refreshSession(): Promise<void>;
-  setServerUrl(url: string): void;
+  /** Returns null when the address is accepted. */
+  setServerUrl(url: string): ServerUrlError | null;
 }
 
 export function useAccountActions(): AccountActions {

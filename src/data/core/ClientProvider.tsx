@@ -17,17 +17,20 @@ interface ClientProviderProps {
   /** The default. A user can choose another server at sign-in. */
   serverUrl: string;
   device: Device;
+  /** Whether Sign-in accepts a typed http:// address. */
+  allowsHttp?: boolean;
   children: ReactNode;
 }
 
 export function ClientProvider({
   serverUrl,
   device,
+  allowsHttp = false,
   children,
 }: ClientProviderProps): ReactElement {
   const client = useMemo(
-    () => new Client(serverUrl, device),
-    [serverUrl, device],
+    () => new Client(serverUrl, device, allowsHttp),
+    [serverUrl, device, allowsHttp],
   );
   const userSync = useStore(client.account, state => state.userSync);
   const [signedOutQueryClient] = useState(createQueryClient);
