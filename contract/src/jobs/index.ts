@@ -5,3 +5,8 @@ export * from './taskRules';
 export * from './statusRules';
 export * from './timeRules';
 export type * from './decision';
+export * from './attention';
+export * from './editRules';
+export * from './repeatRules';
+export * from './repeats';
+export * from './syncProblems';

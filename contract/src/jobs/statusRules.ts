@@ -1,6 +1,6 @@
 import type { Decision, EntryContext } from './decision';
 import type { JobSummary, Signature } from './records';
-import type { CompleteJob, Stamp } from './requests';
+import type { CloseJob, CompleteJob, Stamp } from './requests';
 import {
   addTimeFlags,
   getDurationFlags,
@@ -45,7 +45,9 @@ function decideStartAfterSignOff(
     return { outcome: 'refuse', code: 'job_completed' };
   }
   if (job.startedAt !== null && at < job.startedAt) {
-    return { outcome: 'apply', patch: addTimeFlags(job, ['earlier_start']) };
+    return job.timeFlags?.includes('earlier_start')
+      ? { outcome: 'ignore' }
+      : { outcome: 'apply', patch: addTimeFlags(job, ['earlier_start']) };
   }
   // A refusal would block the partner's queued ticks, which are still valid.
   return job.finishedAt !== null && at <= job.finishedAt
@@ -136,6 +138,16 @@ export function decideCompletion(
     ]),
   };
   return { outcome: 'apply', patch: { job: jobPatch, signature } };
+}
+
+/** An admin's completion of a job that nobody finished: a skip at its last entry. */
+export function decideClosure(
+  job: JobState,
+  { reason }: CloseJob,
+  context: Omit<EntryContext, 'location'>,
+): ReturnType<typeof decideCompletion> {
+  const at = job.lastEntryAt ?? context.receivedAt;
+  return decideCompletion(job, { at, skipReason: reason }, context);
 }
 
 export function decideCancellation(job: JobState): Decision<JobPatch> {

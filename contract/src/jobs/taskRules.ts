@@ -84,6 +84,20 @@ function changesReason(task: TaskEntry, change: TaskChange): boolean {
   );
 }
 
+function undoesUnseenTick(
+  task: TaskEntry,
+  change: TaskChange,
+  userId: string,
+): boolean {
+  return (
+    task.done &&
+    !change.done &&
+    task.doneBy !== userId &&
+    change.expectedDoneAt !== undefined &&
+    change.expectedDoneAt !== task.doneAt
+  );
+}
+
 export function decideTaskChange(
   job: JobCompletion,
   task: TaskEntry,
@@ -95,6 +109,9 @@ export function decideTaskChange(
   }
   if (job.status === 'cancelled') {
     return { outcome: 'refuse', code: 'job_cancelled' };
+  }
+  if (undoesUnseenTick(task, change, context.user.id)) {
+    return { outcome: 'ignore' };
   }
   if (job.status === 'completed') {
     return decideChangeAfterSignOff(job, task, change, context);
