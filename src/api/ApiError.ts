@@ -43,8 +43,7 @@ export function isRefusal(error: unknown): error is ApiError {
 }
 
 export function getErrorCode(error: unknown): ErrorCode {
-  if (error instanceof ApiError) {
-    return error.code;
-  }
-  return error instanceof StorageFullError ? 'storage_full' : 'unknown';
+  return error instanceof ApiError || error instanceof StorageFullError
+    ? error.code
+    : 'unknown';
 }

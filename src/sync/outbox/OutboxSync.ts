@@ -1,20 +1,11 @@
 import type { Unsubscribe } from '../../device/Device';
-import type { Write } from '../../store/Write';
 import { BackgroundTask } from '../BackgroundTask';
-import { isJobWrite } from '../jobs/jobWrites';
 import type { UserContext } from '../UserContext';
+import { isRetriedAutomatically } from './failures';
 import { retryItems } from './outboxActions';
 import { getHoldMs } from './selectBatch';
 import { refreshQueriesOfWrite, sendOutbox } from './sendOutbox';
 import { Uploader } from './Uploader';
-
-/** An admin's refused edit is not retried unasked: it could apply days later. */
-function isRetriedAutomatically(write: Write): boolean {
-  return (
-    write.failure?.code === 'subscription_inactive' ||
-    (write.failure?.isBlocking === true && isJobWrite(write))
-  );
-}
 
 /** Decides when writes and uploads are sent. */
 export class OutboxSync {

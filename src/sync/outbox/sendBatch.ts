@@ -9,6 +9,7 @@ import { jobKeys } from '../jobs/jobKeys';
 import { isTaskWrite } from '../jobs/jobWrites';
 import { isWriteRefusal } from '../signOutReasons';
 import type { UserContext } from '../UserContext';
+import { createFailure, createTaskFailure } from './failures';
 import type { Batch } from './selectBatch';
 
 function storeReply(context: UserContext, write: Write, reply: unknown): void {
@@ -64,12 +65,9 @@ async function sendTaskWrites(
     result.refused.map(({ writeId, code }) => [writeId, code]),
   );
   const isCached = jobCache.storeTaskChanges(recordId, result);
-  outbox.update([...codes.keys()], ({ id }) => {
-    const code = codes.get(id) as ProblemCode;
-    // `not_found` names a task that was removed; the job can still be finished.
-    const isBlocking = code !== 'not_found' && isMendable(code);
-    return { failure: { code, isBlocking } };
-  });
+  outbox.update([...codes.keys()], write => ({
+    failure: createTaskFailure(write, codes.get(write.id) as ProblemCode),
+  }));
   outbox.updateInMemory(
     batch.map(write => write.id).filter(id => !codes.has(id)),
     () => ({
@@ -77,11 +75,6 @@ async function sendTaskWrites(
       invalidates: isCached ? [] : [jobKeys.detail(recordId)],
     }),
   );
-}
-
-/** A completed job never reopens, but it still accepts some later writes. */
-function isMendable(code: string): boolean {
-  return code !== 'job_completed';
 }
 
 /** Marks each write confirmed or failed. Rejects if the batch must be resent. */
@@ -97,10 +90,9 @@ export async function sendBatch(
     if (!isWriteRefusal(error)) {
       throw error;
     }
-    const failure = { code: error.code, isBlocking: isMendable(error.code) };
     context.outbox.update(
       batch.map(write => write.id),
-      () => ({ failure }),
+      write => ({ failure: createFailure(write, error.code) }),
     );
   }
 }

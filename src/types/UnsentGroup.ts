@@ -1,0 +1,38 @@
+import type { IrregularityCategory } from '@spruceline/contract';
+import type { ErrorCode } from '../api/ApiError';
+
+/** One write or upload, or several task changes of one kind and state. */
+export interface UnsentRow {
+  id: string;
+  kind:
+    | 'start'
+    | 'taskDone'
+    | 'taskNotDone'
+    | 'irregularity'
+    | 'completion'
+    | 'photo'
+    | 'signature'
+    | 'change';
+  count: number;
+  /** Task labels, a description, a signer's name or a write's summary. */
+  details: string[];
+  category?: IrregularityCategory;
+  createdAt: string;
+  /** `blocked`: it waits for a failed write. */
+  state: 'waiting' | 'blocked' | 'failed';
+  failureCode?: ErrorCode;
+  /** Set for an upload. */
+  tries?: number;
+}
+
+/** What is unsent of one job or other record. */
+export interface UnsentGroup {
+  recordId: string;
+  subject: string;
+  rows: UnsentRow[];
+  failedIds: string[];
+  /** The failed items, and the work that is refused for the same cause. */
+  discardIds: string[];
+  /** Whether admins can see every item of `discardIds`. */
+  isReported: boolean;
+}
