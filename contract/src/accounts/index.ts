@@ -1,2 +1,5 @@
+export * from './authRequests';
+export * from './credentialRules';
 export * from './records';
+export * from './requests';
 export * from './subscription';

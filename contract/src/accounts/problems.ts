@@ -12,6 +12,7 @@ export const ACCOUNT_PROBLEMS = {
     status: 403,
     detail: 'The customer of this account is deactivated.',
   },
+  wrong_password: { status: 403, detail: '`currentPassword` is wrong.' },
   company_required: {
     status: 409,
     detail: 'The credentials match several companies. Send `companyId`.',
@@ -23,6 +24,15 @@ export const ACCOUNT_PROBLEMS = {
   last_admin: {
     status: 409,
     detail: 'The last active admin cannot be deactivated or demoted.',
+  },
+  user_inactive: { status: 409, detail: 'The user is deactivated.' },
+  mail_unavailable: {
+    status: 409,
+    detail: 'The server has no SMTP_URL and cannot send mail.',
+  },
+  receipt_used: {
+    status: 409,
+    detail: '`receipt` was redeemed by another company.',
   },
   invalid_receipt: { status: 422, detail: '`receipt` could not be verified.' },
 } as const;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from '../common/fields';
+import { dateSchema, idSchema, instantSchema } from '../common/fields';
 
 export const roleSchema = z.enum(['admin', 'cleaner', 'customer']);
 export type Role = z.infer<typeof roleSchema>;
@@ -30,6 +30,10 @@ export const userSchema = z.object({
   language: languageSchema,
   /** Whether a customer contact is mailed each completed report. */
   mailReports: z.boolean(),
+  hasPassword: z.boolean(),
+  lastLoginAt: instantSchema.nullable(),
+  /** The user's latest request, accurate to one minute. */
+  lastSeenAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -49,3 +53,43 @@ export const loginResultSchema = sessionSchema.extend({
   accessToken: z.string(),
 });
 export type LoginResult = z.infer<typeof loginResultSchema>;
+
+/** The response of `POST /auth/code`. It is the same for every address. */
+export const codeRequestResultSchema = z.object({ canSendMail: z.boolean() });
+export type CodeRequestResult = z.infer<typeof codeRequestResultSchema>;
+
+/** A code that is shown instead of mailed. It is valid for one account. */
+export const signInCodeSchema = z.object({
+  code: z.string(),
+  expiresAt: instantSchema,
+});
+export type SignInCode = z.infer<typeof signInCodeSchema>;
+
+export const loginEventSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  userId: idSchema,
+  /** The user's name and role at the time of the sign-in. */
+  userName: z.string(),
+  role: roleSchema,
+  method: z.enum(['password', 'code']),
+  at: instantSchema,
+  deviceId: z.string(),
+  deviceName: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  address: z.string().nullable(),
+});
+export type LoginEvent = z.infer<typeof loginEventSchema>;
+
+/** A worker's totals over the jobs dated within a range. */
+export const userActivitySchema = z.object({
+  /** Completed jobs to which the worker was assigned. */
+  jobCount: z.number(),
+  minutes: z.number(),
+  taskCount: z.number(),
+  irregularityCount: z.number(),
+  /** Days with a completed job, in ascending order. */
+  days: z.array(z.object({ date: dateSchema, minutes: z.number() })),
+});
+export type UserActivity = z.infer<typeof userActivitySchema>;

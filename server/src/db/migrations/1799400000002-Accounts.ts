@@ -1,5 +1,11 @@
 import { ForwardMigration } from './ForwardMigration';
-import { ACTOR_USER_ID, ANY_ROLE, createPolicies, IS_ADMIN } from './policies';
+import {
+  ACTOR_USER_ID,
+  ANY_ROLE,
+  createAdminPolicies,
+  createPolicies,
+  IS_ADMIN,
+} from './policies';
 
 const IS_OWN_ROW = `user_id = ${ACTOR_USER_ID}`;
 
@@ -26,6 +32,8 @@ export class Accounts1799400000002 extends ForwardMigration {
       language text NOT NULL DEFAULT 'en',
       mail_reports boolean NOT NULL DEFAULT false,
       password_hash text,
+      has_password boolean NOT NULL GENERATED ALWAYS AS (password_hash IS NOT NULL) STORED,
+      last_login_at timestamptz(3),
       last_seen_at timestamptz(3),
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       UNIQUE (company_id, id),
@@ -46,16 +54,50 @@ export class Accounts1799400000002 extends ForwardMigration {
     CREATE INDEX ON sessions (user_id);
     ${createPolicies('sessions', { select: `${IS_ADMIN} OR ${IS_OWN_ROW}`, delete: `${IS_ADMIN} OR ${IS_OWN_ROW}` })}
 
+    -- A mailed code has no user: it is valid for every account of its address.
+    CREATE TABLE sign_in_codes (
+      id uuid PRIMARY KEY,
+      email text NOT NULL,
+      company_id uuid,
+      user_id uuid UNIQUE,
+      code_hash text NOT NULL,
+      try_count integer NOT NULL DEFAULT 0,
+      expires_at timestamptz(3) NOT NULL,
+      FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) MATCH FULL ON DELETE CASCADE
+    );
+    CREATE INDEX ON sign_in_codes (email);
+    CREATE UNIQUE INDEX ON sign_in_codes (email) WHERE user_id IS NULL;
+    ${createAdminPolicies('sign_in_codes')}
+
+    -- The layout that rate-limiter-flexible expects. Keys are hashes.
+    CREATE TABLE rate_limits (
+      key varchar(255) PRIMARY KEY,
+      points integer NOT NULL DEFAULT 0,
+      expire bigint
+    );
+
+    CREATE TABLE receipts (
+      transaction_id text PRIMARY KEY,
+      company_id uuid NOT NULL REFERENCES companies,
+      paid_until timestamptz(3) NOT NULL,
+      redeemed_at timestamptz(3) NOT NULL DEFAULT now()
+    );
+    ${createPolicies('receipts', { select: IS_ADMIN, insert: IS_ADMIN })}
+
+    -- user_id has no foreign key: the log outlives a contact's deleted account.
     CREATE TABLE login_events (
       id uuid PRIMARY KEY,
-      company_id uuid NOT NULL,
+      company_id uuid NOT NULL REFERENCES companies,
       user_id uuid NOT NULL,
+      user_name text NOT NULL,
+      role text NOT NULL,
+      method text NOT NULL DEFAULT 'password',
       at timestamptz(3) NOT NULL DEFAULT now(),
       device_id text NOT NULL,
       device_name text,
       lat double precision,
       lng double precision,
-      FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+      address text
     );
     CREATE INDEX ON login_events (company_id, at, id);
     CREATE INDEX ON login_events (user_id, at, id);

@@ -1,4 +1,4 @@
-import type { Language, Role } from '@spruceline/contract';
+import type { Language, LoginEvent, Role } from '@spruceline/contract';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { CompanyRecord } from '../../db/CompanyRecord';
 import { InstantColumn } from '../../db/InstantColumn';
@@ -21,6 +21,9 @@ export class UserEntity extends CompanyRecord {
   @Column('text') language!: Language;
   @Column('boolean') mailReports!: boolean;
   @Column('text', { select: false }) passwordHash?: string | null;
+  @Column({ type: 'boolean', insert: false, update: false })
+  hasPassword!: boolean;
+  @InstantColumn() lastLoginAt!: string | null;
   @InstantColumn() lastSeenAt!: string | null;
 }
 
@@ -34,11 +37,15 @@ export class SessionEntity extends CompanyRecord {
 @Entity('login_events')
 export class LoginEventEntity extends CompanyRecord {
   @Column('uuid') userId!: string;
+  @Column('text') userName!: string;
+  @Column('text') role!: Role;
+  @Column('text') method!: LoginEvent['method'];
   @InstantColumn() at!: string;
   @Column('text') deviceId!: string;
   @Column('text') deviceName!: string | null;
   @Column('float8') lat!: number | null;
   @Column('float8') lng!: number | null;
+  @Column('text') address!: string | null;
 }
 
 export const ACCOUNT_ENTITIES = [
