@@ -6,6 +6,7 @@ import { AppModule } from './AppModule';
 import { Database } from './db/Database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { WorkQueue } from './db/WorkQueue';
+import { PhoenixAdapter } from './features/feed/socket/PhoenixAdapter';
 import { createFastifyAdapter, registerPlugins } from './http/fastifySetup';
 import { serveOpenApi } from './http/serveOpenApi';
 import { serveWebApp } from './http/serveWebApp';
@@ -37,6 +38,7 @@ export async function createServer(
     await database.close();
   }
 
+  app.useWebSocketAdapter(new PhoenixAdapter(app));
   await registerPlugins(app);
   serveOpenApi(app);
   if (adapters.webDirectory !== undefined) {

@@ -13,3 +13,11 @@ export type FeedEventType = (typeof FEED_EVENT_TYPES)[number];
 export function getJobsTopic(companyId: string): string {
   return `jobs:${companyId}`;
 }
+
+/** The WebSocket close codes that the server sends. */
+export const SOCKET_CLOSE_CODES = {
+  malformedFrame: 1007,
+  accessEnded: 1008,
+  serverRestart: 1012,
+  databaseUnavailable: 1013,
+} as const;

@@ -16,13 +16,30 @@ const IS_IN_AUDIENCE = `
     ELSE customer_id = ${ACTOR_CUSTOMER_ID} OR ${MAY_WRITE_JOB}
   END`;
 
+/**
+ * Deferred to the commit, so that the counter row is the last lock that a
+ * transaction takes, as it is for one that records events.
+ */
+function createAccessTrigger(
+  table: string,
+  operation: 'update' | 'delete',
+  condition = 'true',
+): string {
+  return `
+    CREATE CONSTRAINT TRIGGER access_changed_by_${operation} AFTER ${operation} ON ${table}
+    INITIALLY DEFERRED FOR EACH ROW WHEN (${condition})
+    EXECUTE FUNCTION increment_access_version('${table === 'companies' ? 'id' : 'company_id'}');`;
+}
+
 export class Feed1799400000005 extends ForwardMigration {
   readonly name = 'Feed1799400000005';
   protected readonly sql = `
     -- The row lock makes seq rise in commit order, which a sequence does not.
     CREATE TABLE feed_counters (
       company_id uuid PRIMARY KEY REFERENCES companies,
-      last_seq bigint NOT NULL
+      last_seq bigint NOT NULL DEFAULT 0,
+      -- Rises with each change that may end a user's access.
+      access_version bigint NOT NULL DEFAULT 0
     ) WITH (fillfactor = 50);
     ${createPolicies('feed_counters', { select: IS_STAFF, insert: IS_STAFF, update: IS_STAFF })}
 
@@ -40,7 +57,48 @@ export class Feed1799400000005 extends ForwardMigration {
       PRIMARY KEY (company_id, seq)
     );
     CREATE INDEX ON feed_events (customer_id, seq);
-    CREATE INDEX ON feed_events (job_id, seq);
+    CREATE INDEX ON feed_events (site_id, seq);
+    -- Most events are ticks. These serve a filter on the other types.
+    CREATE INDEX ON feed_events (company_id, seq) WHERE type <> 'task_done';
+    CREATE INDEX ON feed_events (customer_id, seq) WHERE type <> 'task_done';
     ${createPolicies('feed_events', { select: IS_IN_AUDIENCE, insert: MAY_WRITE_JOB })}
+
+    -- An index of feed_events by worker. The policy of feed_events still applies.
+    CREATE TABLE worker_events (
+      company_id uuid NOT NULL,
+      user_id uuid NOT NULL,
+      seq bigint NOT NULL,
+      PRIMARY KEY (user_id, seq)
+    );
+    ${createPolicies('worker_events', { select: `user_id = ${ACTOR_USER_ID}` })}
+
+    CREATE FUNCTION index_worker_events() RETURNS trigger
+    LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN
+      IF NEW.audience = 'job' THEN
+        INSERT INTO worker_events SELECT NEW.company_id, user_id, NEW.seq FROM job_workers WHERE job_id = NEW.job_id;
+      ELSIF NEW.audience = 'recipient' THEN
+        INSERT INTO worker_events VALUES (NEW.company_id, NEW.recipient_id, NEW.seq);
+      END IF;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER index_by_worker AFTER INSERT ON feed_events FOR EACH ROW
+      EXECUTE FUNCTION index_worker_events();
+
+    CREATE FUNCTION increment_access_version() RETURNS trigger
+    LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    DECLARE
+      company uuid := to_jsonb(OLD) ->> TG_ARGV[0];
+    BEGIN
+      INSERT INTO feed_counters AS counters (company_id, access_version)
+      SELECT id, 1 FROM companies WHERE id = company
+      ON CONFLICT (company_id) DO UPDATE SET access_version = counters.access_version + 1;
+      PERFORM pg_notify('feed', company::text);
+      RETURN NULL;
+    END $$;
+    ${createAccessTrigger('sessions', 'delete')}
+    ${createAccessTrigger('sessions', 'update', 'NEW.last_used_at < OLD.last_used_at')}
+    ${createAccessTrigger('users', 'update', '(NEW.active, NEW.role, NEW.customer_id) IS DISTINCT FROM (OLD.active, OLD.role, OLD.customer_id)')}
+    ${createAccessTrigger('customers', 'update', 'OLD.active AND NOT NEW.active')}
+    ${createAccessTrigger('companies', 'update', 'NEW.subscription_until IS DISTINCT FROM OLD.subscription_until')}
   `;
 }

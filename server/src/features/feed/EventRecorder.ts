@@ -16,10 +16,13 @@ interface EventScope {
   recipientId?: string;
 }
 
+/** Who receives an event: all who may read its job, the admins, or one user. */
+export type Audience = 'job' | 'admins' | 'recipient';
+
 interface EventRow extends EventScope {
   jobId: string;
   type: string;
-  audience: 'job' | 'admins' | 'recipient';
+  audience: Audience;
   payload: EventPayload;
 }
 
@@ -35,10 +38,7 @@ const INSERT_EVENTS = `
     "customerId" uuid, "siteId" uuid, "jobId" uuid, type text, audience text, "recipientId" uuid, payload json
   )) WITH ORDINALITY`;
 
-function getAudience(
-  scope: EventScope,
-  payload: EventPayload,
-): EventRow['audience'] {
+function getAudience(scope: EventScope, payload: EventPayload): Audience {
   if (scope.recipientId !== undefined) {
     return 'recipient';
   }
@@ -50,6 +50,12 @@ function getAudience(
 @Injectable()
 export class EventRecorder {
   private readonly rowsByTransaction = new WeakMap<Transaction, EventRow[]>();
+  private readonly commitListeners: ((companyId: string) => void)[] = [];
+
+  /** Calls `listener` after each commit that stored events of a company. */
+  addCommitListener(listener: (companyId: string) => void): void {
+    this.commitListeners.push(listener);
+  }
 
   /**
    * Buffers the event until just before the commit, because numbering it locks
@@ -93,6 +99,9 @@ export class EventRecorder {
         companyRows.length,
         JSON.stringify(companyRows),
       ]);
+      transaction.afterCommitHooks.push(() =>
+        this.commitListeners.forEach(listener => listener(companyId)),
+      );
     }
   }
 }

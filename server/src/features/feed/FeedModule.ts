@@ -1,5 +1,14 @@
 import { Module } from '@nestjs/common';
 import { EventRecorder } from './EventRecorder';
+import { FeedController } from './FeedController';
+import { FeedService } from './FeedService';
+import { FanOut } from './socket/FanOut';
+import { FeedConnection } from './socket/FeedConnection';
+import { FeedGateway } from './socket/FeedGateway';
 
-@Module({ providers: [EventRecorder], exports: [EventRecorder] })
+@Module({
+  controllers: [FeedController],
+  providers: [EventRecorder, FanOut, FeedConnection, FeedGateway, FeedService],
+  exports: [EventRecorder],
+})
 export class FeedModule {}
