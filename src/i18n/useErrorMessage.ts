@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from './errorCode';
+import { getErrorCode } from '../api/ApiError';
 
 export function isOfflineError(error: unknown): boolean {
   return getErrorCode(error) === 'offline';

@@ -1,8 +1,13 @@
+import { Platform } from 'react-native';
+
+// A browser shows the fallback while Poppins loads; a phone takes a single name.
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
 /** Each weight is a family of its own: Android selects a font by file name. */
 export const FONTS = {
-  regular: 'Poppins-Regular',
-  medium: 'Poppins-Medium',
-  semibold: 'Poppins-SemiBold',
+  regular: `Poppins-Regular${FALLBACK}`,
+  medium: `Poppins-Medium${FALLBACK}`,
+  semibold: `Poppins-SemiBold${FALLBACK}`,
 };
 
 export const TYPE_SCALE = {

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../errorCode';
+import type { ErrorCode } from '../../api/ApiError';
 import accounts from './accounts/de.json';
 import common from './common/de.json';
 import customers from './customers/de.json';

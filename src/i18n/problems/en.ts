@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../errorCode';
+import type { ErrorCode } from '../../api/ApiError';
 import accounts from './accounts/en.json';
 import common from './common/en.json';
 import customers from './customers/en.json';

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../errorCode';
+import type { ErrorCode } from '../../api/ApiError';
 import accounts from './accounts/es.json';
 import common from './common/es.json';
 import customers from './customers/es.json';

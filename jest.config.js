@@ -1,0 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'test', 'contract'],
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['./test/support/jestSetup.ts'],
+  transform: {
+    // Metro implements import() itself; Jest needs it compiled to require().
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+  // The first test of a run compiles React Native.
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,27 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createMemoryDevice } from '../test/support/createMemoryDevice';
+import { renderApp } from '../test/support/renderApp';
+
+test('keeps the chosen theme across a restart', async () => {
+  const { device } = await renderApp();
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Switch to dark theme' }),
+  );
+  await screen.unmountAsync();
+
+  await renderApp({
+    device: createMemoryDevice({ contents: device.contents }),
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Switch to light theme' }),
+  ).toBeOnTheScreen();
+});
+
+test('follows the language of the device', async () => {
+  await renderApp({ device: { ...createMemoryDevice(), locale: 'de-AT' } });
+
+  expect(
+    screen.getByRole('button', { name: 'Zum dunklen Design wechseln' }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,108 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useEffect,
+  useMemo,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { LoadBoundary } from '../components/layout/LoadBoundary';
+import { PlacementContext } from '../components/layout/PlacementContext';
+import type { StackParams } from '../types/routes/params';
+import { prefetchScreens } from './lazyScreen';
+import { NavigationRoot } from './NavigationRoot';
+import { PhoneHeader } from './PhoneHeader';
+import type { RoleDefinition } from './RoleDefinition';
+import { TabBar } from './TabBar';
+import { WideHeader } from './WideHeader';
+
+/** Late enough not to compete with the first screen's data. */
+const PREFETCH_DELAY_MS = 5000;
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function getPaths(
+  routes: { name: string; path: string }[],
+): Record<string, string> {
+  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+}
+
+function renderInBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <LoadBoundary>{children}</LoadBoundary>;
+}
+
+/** A role's tabs, with its other screens pushed over them. */
+export function RoleNavigator({
+  definition,
+}: {
+  definition: RoleDefinition;
+}): ReactNode {
+  const { tabs, screens, Companion } = definition;
+  const paths = useMemo(
+    () => ({
+      initialRouteName: 'Tabs' as const,
+      screens: { Tabs: { screens: getPaths(tabs) }, ...getPaths(screens) },
+    }),
+    [tabs, screens],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(prefetchScreens, PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationRoot<StackParams> paths={paths}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderInBoundary}
+        layout={({ state, children }) => (
+          <>
+            <WideHeader definition={definition} stackState={state} />
+            {children}
+            {Companion && <Companion />}
+          </>
+        )}
+      >
+        <Stack.Screen name="Tabs">
+          {() => (
+            <PlacementContext value="tab">
+              <PhoneHeader definition={definition} />
+              <Tabs.Navigator
+                backBehavior="fullHistory"
+                screenOptions={{ headerShown: false }}
+                screenLayout={renderInBoundary}
+                tabBar={({ state, navigation }) => (
+                  <TabBar
+                    tabs={tabs}
+                    activeIndex={state.index}
+                    onSelect={name =>
+                      navigation.navigate(name, undefined, { merge: true })
+                    }
+                  />
+                )}
+              >
+                {tabs.map(({ name, component }) => (
+                  <Tabs.Screen
+                    key={name}
+                    name={name}
+                    component={component as ComponentType}
+                  />
+                ))}
+              </Tabs.Navigator>
+            </PlacementContext>
+          )}
+        </Stack.Screen>
+        {screens.map(({ name, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

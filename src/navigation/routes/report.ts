@@ -1,0 +1,3 @@
+import type { StackRoute } from '../RoleDefinition';
+
+export const REPORT_ROUTES: StackRoute[] = [];

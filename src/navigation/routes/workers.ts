@@ -1,0 +1,3 @@
+import type { StackRoute } from '../RoleDefinition';
+
+export const WORKER_ROUTES: StackRoute[] = [];

@@ -1,0 +1,5 @@
+export type AccountStackParams = {
+  Account: undefined;
+  Workers: undefined;
+  LoginLog: { userId?: string } | undefined;
+};

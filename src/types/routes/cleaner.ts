@@ -1,0 +1,9 @@
+export type CleanerTabParams = {
+  Today: undefined;
+  History: undefined;
+  AccountTab: undefined;
+};
+
+export type CleanerStackParams = {
+  JobRun: { jobId: string };
+};

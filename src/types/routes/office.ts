@@ -1,0 +1,10 @@
+export type OfficeTabParams = {
+  Home: undefined;
+  Reports: undefined;
+  More: undefined;
+};
+
+export type OfficeStackParams = {
+  Attention: undefined;
+  Irregularities: undefined;
+};

@@ -1,0 +1,4 @@
+import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
+import { mountApp } from './mountApp';
+
+mountApp({ serverUrl: location.origin, device: createBrowserDevice() });
