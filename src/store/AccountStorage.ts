@@ -6,13 +6,13 @@ const ACCOUNT_KEY = 'account';
 const SERVER_URL_KEY = 'serverUrl';
 const DEVICE_ID_KEY = 'deviceId';
 
-export interface Credentials {
+export interface SessionCredentials {
   serverUrl: string;
   accessToken: string;
   session: Session;
 }
 
-type StoredAccount = Omit<Credentials, 'accessToken'>;
+type StoredAccount = Omit<SessionCredentials, 'accessToken'>;
 
 function getTokenKey(session: Session): string {
   return `accessToken.${session.user.id}`;
@@ -22,7 +22,7 @@ function getTokenKey(session: Session): string {
 export class AccountStorage {
   constructor(private readonly device: Device) {}
 
-  async readCredentials(): Promise<Credentials | null> {
+  async readCredentials(): Promise<SessionCredentials | null> {
     const account = this.readAccount();
     if (account === null) {
       return null;
@@ -33,7 +33,7 @@ export class AccountStorage {
     return accessToken === null ? null : { ...account, accessToken };
   }
 
-  async saveCredentials(credentials: Credentials): Promise<void> {
+  async saveCredentials(credentials: SessionCredentials): Promise<void> {
     const { accessToken, ...account } = credentials;
     const { secureStorage, storage } = this.device;
     await secureStorage.setItem(getTokenKey(account.session), accessToken);

@@ -57,8 +57,6 @@ export interface WriteFailure {
 export interface Write extends NewWrite, QueueItem {
   createdAt: string;
   failure?: WriteFailure;
-  /** Whether the server has a sync problem for this write. */
-  isReported?: boolean;
   /** Applied by the server, but not in the stored cache yet. In memory only. */
   isConfirmed?: boolean;
 }

@@ -1,23 +1,24 @@
-import type { LoginResult } from '@spruceline/contract';
+import type {
+  CodeRequest,
+  CodeRequestResult,
+  Credentials,
+  LoginResult,
+} from '@spruceline/contract';
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiClient } from '../api/ApiClient';
 import { normalizeServerUrl } from '../api/normalizeServerUrl';
 import type { Device, Unsubscribe } from '../device/Device';
-import { AccountStorage, type Credentials } from '../store/AccountStorage';
+import {
+  AccountStorage,
+  type SessionCredentials,
+} from '../store/AccountStorage';
 import { LocationTracker } from './LocationTracker';
 import type { SignOutReason } from './signOutReasons';
 import { UserSync } from './UserSync';
 
 /** Long enough for a fix that the system already has, too short to notice. */
 const LOGIN_FIX_TIMEOUT_MS = 200;
-
-export interface SignInInput {
-  email: string;
-  password?: string;
-  code?: string;
-  companyId?: string;
-}
 
 export type ServerUrlError = 'invalid' | 'insecure';
 
@@ -91,11 +92,11 @@ export class Client {
     return new ApiClient({ serverUrl, connectivity, accessToken });
   }
 
-  async requestCode(email: string): Promise<void> {
-    await this.createApi().post('/auth/code', { email });
+  requestCode(request: CodeRequest): Promise<CodeRequestResult> {
+    return this.createApi().post('/auth/code', request);
   }
 
-  async signIn(input: SignInInput): Promise<void> {
+  async signIn(input: Credentials): Promise<void> {
     const { serverUrl } = this.account.getState();
     const api = this.createApi();
     const position =
@@ -106,8 +107,7 @@ export class Client {
         ...input,
         deviceId: this.accountStorage.getOrCreateDeviceId(),
         deviceName: this.device.description,
-        lat: position?.lat,
-        lng: position?.lng,
+        ...position,
       },
     );
     const credentials = { serverUrl, accessToken, session };
@@ -138,7 +138,7 @@ export class Client {
     }
   }
 
-  private async openSession(credentials: Credentials): Promise<void> {
+  private async openSession(credentials: SessionCredentials): Promise<void> {
     const userSync: UserSync = new UserSync({
       device: this.device,
       locationTracker: this.locationTracker,

@@ -3,10 +3,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiClient } from '../api/ApiClient';
 import type { Device } from '../device/Device';
-import type { Credentials } from '../store/AccountStorage';
+import type { SessionCredentials } from '../store/AccountStorage';
 import { DraftStore } from '../store/DraftStore';
 import type { PendingUpload } from '../store/PendingUpload';
 import { PersistentQueue } from '../store/PersistentQueue';
+import type { ProblemReport } from '../store/ProblemReport';
 import { getUserKeyPrefix } from '../store/storedValue';
 import type { Write } from '../store/Write';
 import { CachePersister } from './cache/CachePersister';
@@ -26,13 +27,14 @@ export interface UserContext {
   jobCache: JobCache;
   outbox: PersistentQueue<Write>;
   uploads: PersistentQueue<PendingUpload>;
+  problemReports: PersistentQueue<ProblemReport>;
   drafts: DraftStore;
 }
 
 export interface UserContextOptions {
   device: Device;
   locationTracker: LocationTracker;
-  credentials: Credentials;
+  credentials: SessionCredentials;
   onProblem(problem: Problem): void;
 }
 
@@ -66,6 +68,7 @@ export function createUserContext({
     jobCache: new JobCache(queryClient, api, session.user.role === 'cleaner'),
     outbox: new PersistentQueue(storage, `${keyPrefix}write|`),
     uploads: new PersistentQueue(storage, `${keyPrefix}upload|`),
+    problemReports: new PersistentQueue(storage, `${keyPrefix}report|`),
     drafts: new DraftStore(storage, `${keyPrefix}draft|`),
   };
 }

@@ -20,7 +20,7 @@ export interface UnsentRow {
   createdAt: string;
   /** `blocked`: it waits for a failed write. */
   state: 'waiting' | 'blocked' | 'failed';
-  failureCode?: ErrorCode;
+  failure?: { code: ErrorCode; isBlocking?: boolean };
   /** Set for an upload. */
   tries?: number;
 }
@@ -33,6 +33,8 @@ export interface UnsentGroup {
   failedIds: string[];
   /** The failed items, and the work that is refused for the same cause. */
   discardIds: string[];
-  /** Whether admins can see every item of `discardIds`. */
+  /** Whether admins have been told of this failed work on a job. */
   isReported: boolean;
+  /** Whether the work is sent by itself once an admin has mended the cause. */
+  isWaitingForAdmin: boolean;
 }

@@ -34,7 +34,7 @@ export function UnsentGroupCard({
       ))}
       {hasFailed && group.isReported && (
         <Text variant="caption" style={styles.note}>
-          {t('reported')}
+          {t(group.isWaitingForAdmin ? 'waitingForOffice' : 'reported')}
         </Text>
       )}
       {hasFailed && (

@@ -18,7 +18,7 @@ const VARIANTS = {
 export function UnsentItemRow({ row }: { row: UnsentRow }): ReactNode {
   const { t } = useTranslation(['sync', 'common', 'problems']);
   const { formatTimeOn, today } = useFormat();
-  const { kind, count, category, state, failureCode, tries } = row;
+  const { kind, count, category, state, failure, tries } = row;
   const details = row.details.slice(0, MAX_DETAIL_COUNT).join(', ');
   const isChange = kind === 'change';
   const caption = joinParts(
@@ -37,9 +37,15 @@ export function UnsentItemRow({ row }: { row: UnsentRow }): ReactNode {
           {caption}
         </Text>
       ) : null}
-      {failureCode && (
+      {failure && (
         <Text variant="caption" color="danger">
-          {t([`problems:${failureCode}`, 'problems:unknown'])}
+          {failure.code === 'not_found' && !isChange
+            ? t(
+                failure.isBlocking === false
+                  ? 'row.taskRemoved'
+                  : 'row.unassigned',
+              )
+            : t([`problems:${failure.code}`, 'problems:unknown'])}
         </Text>
       )}
       {state === 'blocked' && (

@@ -1,10 +1,15 @@
+import type {
+  CodeRequest,
+  CodeRequestResult,
+  Credentials,
+} from '@spruceline/contract';
 import { useMemo } from 'react';
-import type { ServerUrlError, SignInInput } from '../../sync/Client';
+import type { ServerUrlError } from '../../sync/Client';
 import { useClient } from '../core/clientContexts';
 
 interface AccountActions {
-  signIn(input: SignInInput): Promise<void>;
-  requestCode(email: string): Promise<void>;
+  signIn(input: Credentials): Promise<void>;
+  requestCode(request: CodeRequest): Promise<CodeRequestResult>;
   signOut(): Promise<void>;
   /** Reads the user and the company again, for example after a purchase. */
   refreshSession(): Promise<void>;
@@ -17,7 +22,7 @@ export function useAccountActions(): AccountActions {
   return useMemo(
     () => ({
       signIn: input => client.signIn(input),
-      requestCode: email => client.requestCode(email),
+      requestCode: request => client.requestCode(request),
       signOut: () => client.signOut(),
       refreshSession: async () => {
         await client.account.getState().userSync?.refreshSession();

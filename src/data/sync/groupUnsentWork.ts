@@ -1,5 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
 import type { PendingUpload } from '../../store/PendingUpload';
+import type { ProblemReport } from '../../store/ProblemReport';
 import type { Write } from '../../store/Write';
 import { isJobWrite } from '../../sync/jobs/jobWrites';
 import { getStuckWrites, isWaitingForAdmin } from '../../sync/outbox/failures';
@@ -40,7 +41,7 @@ function toWriteRow(write: Write, isStuck: boolean): UnsentRow {
     count: 1,
     createdAt: write.createdAt,
     state: write.failure ? 'failed' : pendingState,
-    failureCode: write.failure?.code,
+    failure: write.failure,
   };
 }
 
@@ -53,7 +54,7 @@ function toUploadRow(upload: PendingUpload): UnsentRow {
     details: [],
     createdAt,
     state: failure ? 'failed' : 'waiting',
-    failureCode: failure?.code,
+    failure,
     tries,
   };
 }
@@ -63,7 +64,7 @@ function mergeTaskRows(rows: readonly UnsentRow[]): UnsentRow[] {
   for (const row of rows) {
     const isTaskRow = row.kind === 'taskDone' || row.kind === 'taskNotDone';
     const key = isTaskRow
-      ? [row.kind, row.state, row.failureCode].join()
+      ? [row.kind, row.state, row.failure?.code].join()
       : row.id;
     const previous = rowsByKey.get(key);
     rowsByKey.set(key, {
@@ -76,7 +77,10 @@ function mergeTaskRows(rows: readonly UnsentRow[]): UnsentRow[] {
 }
 
 /** Returns one group for each record, those with a failure first. */
-export function groupUnsentWork(work: UnsentWork): UnsentGroup[] {
+export function groupUnsentWork(
+  work: UnsentWork,
+  reports: readonly ProblemReport[],
+): UnsentGroup[] {
   const unsentWrites = work.writes.filter(write => !write.isConfirmed);
   const stuckWrites = getStuckWrites(unsentWrites);
   const writesByRecord = groupBy(unsentWrites, write => write.recordId);
@@ -105,7 +109,13 @@ export function groupUnsentWork(work: UnsentWork): UnsentGroup[] {
       ],
       failedIds: failedItems.map(item => item.id),
       discardIds: discardedItems.map(item => item.id),
-      isReported: discardedItems.every(item => item.isReported),
+      isReported:
+        uploads.some(upload => upload.isReported) ||
+        (writes.some(isJobWrite) &&
+          reports.some(
+            report => report.recordId === recordId && report.isSent,
+          )),
+      isWaitingForAdmin: writes.some(isWaitingForAdmin),
     };
   });
   return [

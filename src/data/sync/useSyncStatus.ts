@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import { discardItems, retryItems } from '../../sync/outbox/outboxActions';
 import type { UnsentGroup } from '../../types/UnsentGroup';
 import { useUserSync } from '../core/clientContexts';
@@ -16,8 +17,9 @@ interface SyncStatus {
 export function useSyncStatus(): SyncStatus {
   const { context, liveFeed, outboxSync } = useUserSync();
   const work = useUnsentWork();
+  const reports = useStore(context.problemReports.store, state => state.items);
   return {
-    groups: useMemo(() => groupUnsentWork(work), [work]),
+    groups: useMemo(() => groupUnsentWork(work, reports), [work, reports]),
     sendNow: () => {
       liveFeed.reconnectIfUnresponsive();
       outboxSync.sendNow();

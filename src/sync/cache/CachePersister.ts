@@ -93,7 +93,7 @@ export class CachePersister {
 
   private async saveChanges(): Promise<void> {
     if (this.unsubscribe === null) {
-      throw new Error('The cache persister is not running');
+      return;
     }
     const queryCache = this.queryClient.getQueryCache();
     const queries = queryCache.getAll();

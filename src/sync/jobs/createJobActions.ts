@@ -92,6 +92,12 @@ export function createJobActions(
 
   function changeTasks(changes: readonly TaskChangeInput[]): void {
     const stamp = locationTracker.createStamp();
+    const tasks = changes.every(change => change.done)
+      ? []
+      : getCurrentJob()?.tasks;
+    // An untick names the tick on screen, so it cannot erase a partner's unseen one.
+    const getDoneAt = (taskId: string): string | null =>
+      tasks?.find(({ id }) => id === taskId)?.doneAt ?? null;
     enqueueWrites(
       context,
       changes.map(change => ({
@@ -99,7 +105,11 @@ export function createJobActions(
         kind: 'job.task',
         method: 'PATCH',
         path: `/jobs/${jobId}/task-entries`,
-        body: { ...stamp, ...change },
+        body: {
+          ...stamp,
+          ...change,
+          ...(!change.done && { expectedDoneAt: getDoneAt(change.id) }),
+        },
       })),
     );
   }

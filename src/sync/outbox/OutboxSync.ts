@@ -3,6 +3,7 @@ import { BackgroundTask } from '../BackgroundTask';
 import type { UserContext } from '../UserContext';
 import { isRetriedAutomatically } from './failures';
 import { retryItems } from './outboxActions';
+import { reportProblems } from './reportProblems';
 import { getHoldMs } from './selectBatch';
 import { refreshQueriesOfWrite, sendOutbox } from './sendOutbox';
 import { Uploader } from './Uploader';
@@ -12,18 +13,20 @@ export class OutboxSync {
   private readonly uploader: Uploader;
   private readonly sendTask: BackgroundTask;
   private readonly uploadTask: BackgroundTask;
+  private readonly reportTask: BackgroundTask;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly context: UserContext) {
     this.uploader = new Uploader(context, () => this.uploadTask.schedule());
     this.sendTask = this.createTask('outbox', () => this.sendWrites());
+    this.reportTask = this.createTask('reports', () => reportProblems(context));
     this.uploadTask = this.createTask('uploads', () =>
       this.uploader.sendUploads(),
     );
   }
 
   start(): void {
-    const { device, outbox, uploads } = this.context;
+    const { device, outbox, uploads, problemReports } = this.context;
     this.subscriptions = [
       outbox.store.subscribe(() => this.sendNow()),
       uploads.store.subscribe(() => this.sendNow()),
@@ -32,6 +35,7 @@ export class OutboxSync {
         refreshQueriesOfWrite(this.context, write),
       ),
       uploads.watchOtherTabs(),
+      problemReports.watchOtherTabs(),
     ];
     this.sendNow();
   }
@@ -40,20 +44,14 @@ export class OutboxSync {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.sendTask.stop();
     this.uploadTask.stop();
+    this.reportTask.stop();
     this.uploader.stop();
   }
 
   sendNow(): void {
-    const { device, outbox, uploads } = this.context;
-    if (!device.connectivity.isOnline()) {
-      return;
-    }
-    if (outbox.getItems().length > 0) {
-      this.sendTask.schedule();
-    }
-    if (uploads.getItems().length > 0) {
-      this.uploadTask.schedule();
-    }
+    this.sendTask.schedule();
+    this.uploadTask.schedule();
+    this.reportTask.schedule();
   }
 
   /** Retries refused work whose cause may be mended: all of it, or one job's. */

@@ -1,4 +1,5 @@
 import type { NewWrite } from '../../store/Write';
+import { isJobWrite } from '../jobs/jobWrites';
 import type { UserContext } from '../UserContext';
 
 /** Stores all of `newWrites` and returns their ids, or throws StorageFullError. */
@@ -27,17 +28,25 @@ export function retryItems(
 
 /** Deletes the writes and uploads with `ids`, and their image files. */
 export async function discardItems(
-  { device, outbox, uploads }: UserContext,
+  { device, outbox, uploads, problemReports }: UserContext,
   ids: readonly string[],
 ): Promise<void> {
   const idSet = new Set(ids);
+  const writes = outbox.getItems().filter(write => idSet.has(write.id));
   const attachments = [
-    ...outbox
-      .getItems()
-      .filter(write => idSet.has(write.id))
-      .flatMap(write => write.attachment ?? []),
+    ...writes.flatMap(write => write.attachment ?? []),
     ...uploads.getItems().filter(upload => idSet.has(upload.id)),
   ];
+  // A report that the device forgets is never withdrawn: admins keep the work.
+  const jobIds = new Set(
+    writes.filter(isJobWrite).map(write => write.recordId),
+  );
+  problemReports.remove(
+    problemReports
+      .getItems()
+      .filter(report => jobIds.has(report.recordId))
+      .map(report => report.id),
+  );
   outbox.remove(ids);
   uploads.remove(ids);
   await Promise.all(

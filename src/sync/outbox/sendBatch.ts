@@ -25,19 +25,15 @@ function storeReply(context: UserContext, write: Write, reply: unknown): void {
   }
 }
 
-async function queueAttachment(
-  { device, uploads }: UserContext,
+function queueAttachment(
+  { uploads }: UserContext,
   { attachment, recordId, summary, createdAt }: Write,
-  reply: unknown,
-): Promise<void> {
-  if (!attachment) {
-    return;
-  }
-  const id = attachment.targetId;
-  if (attachment.kind === 'signature' && (reply as Job).signatureId !== id) {
-    // A partner's signature arrived first, so this image has no record.
-    await device.files.deleteFile(attachment.localPath);
-  } else if (!uploads.getItems().some(upload => upload.id === id)) {
+): void {
+  if (
+    attachment &&
+    !uploads.getItems().some(({ id }) => id === attachment.targetId)
+  ) {
+    const id = attachment.targetId;
     uploads.append([
       { ...attachment, id, jobId: recordId, summary, createdAt, tries: 0 },
     ]);
@@ -49,7 +45,7 @@ async function sendWrite(context: UserContext, write: Write): Promise<void> {
   const headers = { 'Idempotency-Key': id };
   const reply = await context.api.request({ method, path, body, headers });
   storeReply(context, write, reply);
-  await queueAttachment(context, write, reply);
+  queueAttachment(context, write);
   context.outbox.updateInMemory([id], () => ({ isConfirmed: true }));
 }
 

@@ -1,5 +1,5 @@
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
-import { uniq, uniqBy } from 'es-toolkit';
+import { noop, uniq, uniqBy } from 'es-toolkit';
 import type { Write } from '../../store/Write';
 import { isPinned, refreshQueries } from '../cache/queryUpdates';
 import type { UserContext } from '../UserContext';
@@ -35,7 +35,8 @@ async function removeConfirmedWrites(context: UserContext): Promise<void> {
   if (!(await refreshQueries(queries))) {
     throw new Error('A query of a confirmed write could not be refetched');
   }
-  await context.cachePersister.flush();
+  // On a full device, removing the writes and their images is what frees space.
+  await context.cachePersister.flush().catch(noop);
   context.outbox.remove(writes.map(write => write.id));
 }
 
