@@ -22,7 +22,7 @@ export function useSyncStatus(): SyncStatus {
     groups: useMemo(() => groupUnsentWork(work, reports), [work, reports]),
     sendNow: () => {
       liveFeed.reconnectIfUnresponsive();
-      outboxSync.sendNow();
+      outboxSync.skipBackoff();
     },
     retryGroup: group => retryItems(context, group.failedIds),
     discardGroup: group => void discardItems(context, group.discardIds),

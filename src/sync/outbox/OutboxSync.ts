@@ -45,13 +45,19 @@ export class OutboxSync {
     this.sendTask.stop();
     this.uploadTask.stop();
     this.reportTask.stop();
-    this.uploader.stop();
+    this.uploader.clearBackoff();
   }
 
   sendNow(): void {
     this.sendTask.schedule();
     this.uploadTask.schedule();
     this.reportTask.schedule();
+  }
+
+  /** Also tries the uploads that wait for their next try. */
+  skipBackoff(): void {
+    this.uploader.clearBackoff();
+    this.sendNow();
   }
 
   /** Retries refused work whose cause may be mended: all of it, or one job's. */

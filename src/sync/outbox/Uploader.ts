@@ -42,8 +42,9 @@ export class Uploader {
     }
   }
 
-  stop(): void {
+  clearBackoff(): void {
     this.backoffTimers.forEach(timer => clearTimeout(timer));
+    this.backoffTimers.clear();
   }
 
   private selectUpload(skippedIds: Set<string>): PendingUpload | undefined {
