@@ -1,6 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type {
-  AsyncKeyValueStorage,
   CacheStorage,
   KeyValueStorage,
 } from '../Device';
@@ -23,16 +22,6 @@ export function createLocalStorage(prefix: string): KeyValueStorage {
       window.addEventListener('storage', handleStorageEvent);
       return () => window.removeEventListener('storage', handleStorageEvent);
     },
-  };
-}
-
-/** Browsers have no keychain, so the same-origin policy protects these values. */
-export function createSecureStorage(prefix: string): AsyncKeyValueStorage {
-  const storage = createLocalStorage(prefix);
-  return {
-    getItem: async key => storage.getItem(key),
-    setItem: async (key, value) => storage.setItem(key, value),
-    removeItem: async key => storage.removeItem(key),
   };
 }
 

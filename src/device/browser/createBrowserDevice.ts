@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import type { Connectivity, Device } from '../Device';
+import { toAsyncStorage } from '../toAsyncStorage';
 import { createBrowserFileStore, downloadFile } from './browserFiles';
 import { browserLocation } from './browserLocation';
 import { createBrowserCamera, pickDocument } from './browserPickers';
 import {
   createIndexedDbCache,
   createLocalStorage,
-  createSecureStorage,
 } from './browserStorage';
 import { describeBrowser } from './describeBrowser';
 
@@ -37,7 +37,8 @@ export function createBrowserDevice({
     locale: navigator.language,
     storage: createLocalStorage(`${namespace}/storage/`),
     cache: createIndexedDbCache(`${namespace}/cache`),
-    secureStorage: createSecureStorage(`${namespace}/secure/`),
+    // Browsers have no keychain; the same-origin policy protects these values.
+    secureStorage: toAsyncStorage(createLocalStorage(`${namespace}/secure/`)),
     location: browserLocation,
     camera: createBrowserCamera(files),
     files,

@@ -1,0 +1,64 @@
+import type * as ReactNativeFs from '@dr.pogodin/react-native-fs';
+import type { FileStore, ImageHandle } from '../Device';
+import { createImageFileName, getImageMimeType } from '../imageFormat';
+
+type FileSystem = Pick<
+  typeof ReactNativeFs,
+  'exists' | 'mkdir' | 'unlink' | 'writeFile'
+>;
+
+export interface PhoneFileStore extends FileStore {
+  /** Resolves to the new file's name. */
+  saveImage(extension: 'jpg' | 'png', base64: string): Promise<string>;
+}
+
+function createImageHandle(source: ImageHandle['source']): ImageHandle {
+  return { source, release: () => {} };
+}
+
+/** Callers keep only file names, because an iOS update changes `directory`. */
+export function createPhoneFileStore(
+  fileSystem: FileSystem,
+  directory: string,
+): PhoneFileStore {
+  const getPath = (fileName: string): string => `${directory}/${fileName}`;
+
+  async function findUri(fileName: string): Promise<string | null> {
+    const path = getPath(fileName);
+    return (await fileSystem.exists(path)) ? `file://${encodeURI(path)}` : null;
+  }
+
+  async function saveImage(
+    extension: 'jpg' | 'png',
+    base64: string,
+  ): Promise<string> {
+    const fileName = createImageFileName(extension);
+    await fileSystem.mkdir(directory);
+    await fileSystem.writeFile(getPath(fileName), base64, 'base64');
+    return fileName;
+  }
+
+  return {
+    saveImage,
+    savePng: base64 => saveImage('png', base64),
+    // Android reports the upload of a missing file as a network error.
+    async getUploadPart(name) {
+      const uri = await findUri(name);
+      return uri === null ? null : { uri, name, type: getImageMimeType(name) };
+    },
+    async deleteFile(fileName) {
+      if (await fileSystem.exists(getPath(fileName))) {
+        await fileSystem.unlink(getPath(fileName));
+      }
+    },
+    async openLocalImage(fileName) {
+      const uri = await findUri(fileName);
+      if (uri === null) {
+        throw new Error(`Image file ${fileName} does not exist.`);
+      }
+      return createImageHandle({ uri });
+    },
+    openRemoteImage: async ({ url, headers }) =>
+      createImageHandle({ uri: url, headers }),
+  };
+}
