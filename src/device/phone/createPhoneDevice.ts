@@ -39,7 +39,7 @@ export async function createPhoneDevice(): Promise<Device> {
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     ...stores,
     location: createPhoneLocation(Geolocation, locationPermission),
-    camera: createPhoneCamera({ picker, requestCameraAccess, files }),
+    camera: createPhoneCamera({ picker, requestCameraAccess, files, unlink: fileSystem.unlink }),
     files,
     connectivity,
     createId: () => createUuid(),

@@ -18,6 +18,7 @@ interface PhoneCameraDependencies {
   picker: Pick<typeof ImagePicker, 'launchCamera' | 'launchImageLibrary'>;
   requestCameraAccess(): Promise<boolean>;
   files: PhoneFileStore;
+  unlink(uri: string): Promise<void>;
 }
 
 /** Reads the magic number: the picker returns the original if re-encoding fails. */
@@ -32,6 +33,7 @@ export function createPhoneCamera({
   picker,
   requestCameraAccess,
   files,
+  unlink,
 }: PhoneCameraDependencies): Camera {
   async function savePhoto(
     response: ImagePicker.ImagePickerResponse,
@@ -39,7 +41,11 @@ export function createPhoneCamera({
     if (response.didCancel) {
       return { status: 'cancelled' };
     }
-    const base64 = response.assets?.[0]?.base64 ?? '';
+    const { base64 = '', uri } = response.assets?.[0] ?? {};
+    if (uri) {
+      // `unlink` rejects if the system has already cleared the picker's file.
+      await unlink(uri).catch(() => {});
+    }
     const extension = detectExtension(base64);
     if (extension === null) {
       return { status: 'failed' };
