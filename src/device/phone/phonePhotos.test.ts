@@ -1,0 +1,160 @@
+import { existsSync } from 'node:fs';
+import * as fs from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createPhoneCamera } from './phoneCamera';
+import { createPhoneFileStore } from './phoneFiles';
+
+const JPEG = Buffer.from('ffd8ffe000104a46494600', 'hex');
+const PNG = Buffer.from('89504e470d0a1a0a0000000d', 'hex');
+const HEIC = Buffer.from('000000186674797068656963', 'hex');
+
+// Like react-native-fs, `unlink` rejects for a missing file.
+const fileSystem = {
+  exists: async path => existsSync(path),
+  mkdir: path => fs.mkdir(path, { recursive: true }),
+  unlink: fs.unlink,
+  writeFile: fs.writeFile,
+};
+
+let root, cacheDirectory, imageDirectory, files;
+
+beforeEach(async () => {
+  root = await fs.mkdtemp(join(tmpdir(), 'spruceline phone '));
+  cacheDirectory = join(root, 'cache');
+  imageDirectory = join(root, 'container', 'images');
+  await fs.mkdir(cacheDirectory);
+  files = createPhoneFileStore(fileSystem, imageDirectory);
+});
+
+afterEach(() => fs.rm(root, { recursive: true }));
+
+async function createPickerResponse(bytes) {
+  const path = join(cacheDirectory, 'photo.jpg');
+  await fs.writeFile(path, bytes);
+  const uri = pathToFileURL(path).href;
+  return {
+    assets: [{ uri, type: 'image/jpg', base64: bytes.toString('base64') }],
+  };
+}
+
+function createCamera(response, overrides = {}) {
+  return createPhoneCamera({
+    picker: {
+      launchCamera: async () => response,
+      launchImageLibrary: async () => response,
+    },
+    requestCameraAccess: async () => true,
+    files,
+    unlink: uri => fs.unlink(fileURLToPath(uri)),
+    ...overrides,
+  });
+}
+
+async function takePhoto(bytes, overrides) {
+  const camera = createCamera(await createPickerResponse(bytes), overrides);
+  return camera.pickPhoto('camera');
+}
+
+async function readUpload(fileStore, fileName) {
+  const part = await fileStore.getUploadPart(fileName);
+  return fs.readFile(fileURLToPath(part.uri));
+}
+
+describe('phone camera', () => {
+  it('keeps a photo after the system clears the cache directory', async () => {
+    const { fileName } = await takePhoto(JPEG);
+    await fs.rm(cacheDirectory, { recursive: true });
+
+    expect(await readUpload(files, fileName)).toEqual(JPEG);
+  });
+
+  it('finds a photo after an update moves the app container', async () => {
+    const { fileName } = await takePhoto(JPEG);
+    await fs.rename(join(root, 'container'), join(root, 'moved'));
+    const movedFiles = createPhoneFileStore(
+      fileSystem,
+      join(root, 'moved', 'images'),
+    );
+
+    expect(await readUpload(movedFiles, fileName)).toEqual(JPEG);
+  });
+
+  it("deletes the picker's temporary file", async () => {
+    await takePhoto(JPEG);
+
+    expect(await fs.readdir(cacheDirectory)).toEqual([]);
+  });
+
+  it('rejects HEIC bytes that are named photo.jpg', async () => {
+    expect(await takePhoto(HEIC)).toEqual({ status: 'failed' });
+  });
+
+  it.each([
+    ['image/jpeg', JPEG],
+    ['image/png', PNG],
+  ])('derives the MIME type %s from the bytes', async (type, bytes) => {
+    const { fileName } = await takePhoto(bytes);
+
+    expect(await files.getUploadPart(fileName)).toMatchObject({ type });
+  });
+
+  it.each([
+    [{ didCancel: true }, 'cancelled'],
+    [{ errorCode: 'camera_unavailable' }, 'failed'],
+  ])('maps the response %o to %s', async (response, status) => {
+    expect(await createCamera(response).pickPhoto('camera')).toEqual({
+      status,
+    });
+  });
+
+  it('does not launch the camera without access', async () => {
+    const launchCamera = vi.fn();
+    const result = await takePhoto(JPEG, {
+      picker: { launchCamera },
+      requestCameraAccess: async () => false,
+    });
+
+    expect(result).toEqual({ status: 'denied' });
+    expect(launchCamera).not.toHaveBeenCalled();
+  });
+
+  it('opens the library without camera access', async () => {
+    const camera = createCamera(await createPickerResponse(JPEG), {
+      requestCameraAccess: async () => false,
+    });
+
+    expect((await camera.pickPhoto('library')).status).toBe('picked');
+  });
+
+  it('reports full storage when the file cannot be written', async () => {
+    const fullFiles = createPhoneFileStore(
+      { ...fileSystem, writeFile: () => Promise.reject(new Error('ENOSPC')) },
+      imageDirectory,
+    );
+
+    expect(await takePhoto(JPEG, { files: fullFiles })).toEqual({
+      status: 'storage_full',
+    });
+  });
+});
+
+describe('phone file store', () => {
+  it('returns no upload part for a missing file', async () => {
+    expect(await files.getUploadPart('missing.jpg')).toBeNull();
+  });
+
+  it('deletes only the named file', async () => {
+    const uploadedName = await files.savePng(PNG.toString('base64'));
+    const failedName = await files.savePng(PNG.toString('base64'));
+    await files.deleteFile(uploadedName);
+
+    expect(await fs.readdir(imageDirectory)).toEqual([failedName]);
+  });
+
+  it('ignores the deletion of a missing file', async () => {
+    await expect(files.deleteFile('missing.jpg')).resolves.toBeUndefined();
+  });
+});
