@@ -42,7 +42,7 @@ export interface LocationService {
 }
 
 export type PhotoResult =
-  /** `fileName` identifies a JPEG that is already in the FileStore. */
+  /** `fileName` identifies an image that is already in the FileStore. */
   | { status: 'picked'; fileName: string }
   /** `failed`: the camera is unavailable, or the file is not a readable image. */
   | { status: 'cancelled' | 'denied' | 'failed' | 'storage_full' };
@@ -66,7 +66,7 @@ export interface RemoteFile {
 
 /** Durable image files of the app, identified by relative file names. */
 export interface FileStore {
-  /** Resolves to the new file's name. */
+  /** Resolves to the new file's name. Rejects with StorageFullError. */
   savePng(base64: string): Promise<string>;
   /** Resolves to null when the file does not exist. */
   getUploadPart(fileName: string): Promise<UploadPart | null>;

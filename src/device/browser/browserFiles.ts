@@ -1,4 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
+import { StorageFullError } from '../../types/StorageFullError';
 import type { FileStore, ImageHandle, SharedFile } from '../Device';
 import { createImageFileName, getImageMimeType } from '../imageFormat';
 
@@ -23,7 +24,11 @@ export function createBrowserFileStore(databaseName: string): BrowserFileStore {
     content: ArrayBuffer,
   ): Promise<string> {
     const fileName = createImageFileName(extension);
-    await set(fileName, content, store);
+    try {
+      await set(fileName, content, store);
+    } catch (error) {
+      throw new StorageFullError(fileName, error);
+    }
     return fileName;
   }
 

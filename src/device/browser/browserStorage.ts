@@ -1,8 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type {
-  CacheStorage,
-  KeyValueStorage,
-} from '../Device';
+import type { CacheStorage, KeyValueStorage } from '../Device';
 
 export function createLocalStorage(prefix: string): KeyValueStorage {
   return {

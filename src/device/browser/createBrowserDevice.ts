@@ -4,10 +4,7 @@ import { toAsyncStorage } from '../toAsyncStorage';
 import { createBrowserFileStore, downloadFile } from './browserFiles';
 import { browserLocation } from './browserLocation';
 import { createBrowserCamera, pickDocument } from './browserPickers';
-import {
-  createIndexedDbCache,
-  createLocalStorage,
-} from './browserStorage';
+import { createIndexedDbCache, createLocalStorage } from './browserStorage';
 import { describeBrowser } from './describeBrowser';
 
 interface BrowserDeviceOptions {

@@ -1,7 +1,8 @@
 import Mapbox from '@rnmapbox/maps';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from 'react-native-paper';
+import { useColors } from '../../theme/useColors';
 import type { MapViewProps } from '../Device';
 
 const STREET_ZOOM_LEVEL = 15;
@@ -10,7 +11,8 @@ export function MapboxView({
   position,
   accessToken,
 }: MapViewProps): ReactElement | null {
-  const { colors, isDark } = useTheme();
+  const colors = useColors();
+  const isDark = useTheme().dark;
   const [appliedToken, setAppliedToken] = useState<string | null>(null);
 
   // On Android, both the map and setTelemetryEnabled crash without a token.

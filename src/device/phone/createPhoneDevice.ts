@@ -23,6 +23,10 @@ function describePhone(): string {
     : `iOS ${Platform.Version}`;
 }
 
+export function getPhoneLocale(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale;
+}
+
 export async function createPhoneDevice(): Promise<Device> {
   const dataDirectory = `${fileSystem.DocumentDirectoryPath}/spruceline`;
   const stores = await openPhoneStorage(dataDirectory);
@@ -36,10 +40,15 @@ export async function createPhoneDevice(): Promise<Device> {
   });
   return {
     description: describePhone(),
-    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: getPhoneLocale(),
     ...stores,
     location: createPhoneLocation(Geolocation, locationPermission),
-    camera: createPhoneCamera({ picker, requestCameraAccess, files, unlink: fileSystem.unlink }),
+    camera: createPhoneCamera({
+      picker,
+      requestCameraAccess,
+      files,
+      unlink: fileSystem.unlink,
+    }),
     files,
     connectivity,
     createId: () => createUuid(),

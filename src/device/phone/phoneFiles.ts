@@ -1,4 +1,5 @@
 import type * as ReactNativeFs from '@dr.pogodin/react-native-fs';
+import { StorageFullError } from '../../types/StorageFullError';
 import type { FileStore, ImageHandle } from '../Device';
 import { createImageFileName, getImageMimeType } from '../imageFormat';
 
@@ -33,8 +34,12 @@ export function createPhoneFileStore(
     base64: string,
   ): Promise<string> {
     const fileName = createImageFileName(extension);
-    await fileSystem.mkdir(directory);
-    await fileSystem.writeFile(getPath(fileName), base64, 'base64');
+    try {
+      await fileSystem.mkdir(directory);
+      await fileSystem.writeFile(getPath(fileName), base64, 'base64');
+    } catch (error) {
+      throw new StorageFullError(fileName, error);
+    }
     return fileName;
   }
 

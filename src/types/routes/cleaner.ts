@@ -6,4 +6,6 @@ export type CleanerTabParams = {
 
 export type CleanerStackParams = {
   JobRun: { jobId: string };
+  IrregularityForm: { jobId: string };
+  Signature: { jobId: string };
 };

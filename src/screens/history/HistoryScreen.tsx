@@ -1,0 +1,106 @@
+import { LIMITS } from '@spruceline/contract';
+import { groupBy, sumBy } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { List } from '../../components/ui/List';
+import { Notice } from '../../components/ui/Notice';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { StatTile } from '../../components/ui/StatTile';
+import { useJobList } from '../../data/jobs/useJobList';
+import { useFormat } from '../../i18n/useFormat';
+import { SPACE } from '../../theme/metrics';
+import { getMonthRange } from './getMonthRange';
+import { HistoryDayCard } from './HistoryDayCard';
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation(['cleaner', 'common']);
+  const { today, formatDate, formatDuration, formatNumber } = useFormat();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const range = getMonthRange(today, monthOffset);
+  const jobList = useJobList({
+    ...range,
+    status: 'completed',
+    limit: LIMITS.pageSize,
+  });
+  const { items: jobs, hasMore, loadMore, error } = jobList;
+  const days = useMemo(
+    () => Object.entries(groupBy(jobs, job => job.date)),
+    [jobs],
+  );
+
+  // The totals need every page of the month.
+  useEffect(loadMore, [loadMore, jobs.length]);
+
+  const totals = jobs.length > 0 && (
+    <Column style={styles.totals}>
+      {error && <Notice variant="warning" message={t('history.incomplete')} />}
+      {!hasMore && (
+        <Row>
+          <StatTile
+            label={t('history.timeWorked')}
+            value={formatDuration(sumBy(jobs, job => job.minutes ?? 0))}
+            color="accent"
+          />
+          <StatTile
+            label={t('history.jobs')}
+            value={formatNumber(jobs.length)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      narrow
+      scroll={false}
+      title={t('common:tabs.History')}
+      subtitle={formatDate(range.from, 'month')}
+      actions={
+        <>
+          <IconButton
+            icon="chevron-left"
+            label={t('history.previousMonth')}
+            onPress={() => setMonthOffset(monthOffset - 1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('history.nextMonth')}
+            disabled={monthOffset === 0}
+            onPress={() => setMonthOffset(monthOffset + 1)}
+          />
+        </>
+      }
+    >
+      <List
+        key={range.from}
+        query={jobList}
+        data={days}
+        gap={SPACE.md}
+        keyExtractor={([date]) => date}
+        renderItem={({ item: [date, dayJobs] }) => (
+          <HistoryDayCard date={date} jobs={dayJobs} />
+        )}
+        ListHeaderComponent={<>{totals}</>}
+        skeleton={<Skeleton height={128} />}
+        empty={
+          <EmptyState
+            icon="clock-rotate-left"
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { marginBottom: SPACE.md },
+});

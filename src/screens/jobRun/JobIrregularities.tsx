@@ -1,0 +1,49 @@
+import type { Job } from '@spruceline/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BarRow } from '../../components/ui/BarRow';
+import {
+  CATEGORY_ICONS,
+  SEVERITY_COLORS,
+} from '../../components/ui/domainIcons';
+import { SectionCard } from '../../components/ui/SectionCard';
+import { joinParts } from '../../i18n/joinParts';
+import { useFormat } from '../../i18n/useFormat';
+import { SPACE } from '../../theme/metrics';
+
+export const JobIrregularities = memo(function JobIrregularities({
+  irregularities,
+}: Pick<Job, 'irregularities'>): ReactNode {
+  const { t } = useTranslation(['cleaner', 'common']);
+  const { formatTime } = useFormat();
+  if (irregularities.length === 0) {
+    return null;
+  }
+  return (
+    <SectionCard
+      title={t('irregularity.listTitle')}
+      icon="triangle-exclamation"
+      caption={String(irregularities.length)}
+      style={styles.card}
+    >
+      {irregularities.map(({ id, category, severity, description, at }) => (
+        <BarRow
+          key={id}
+          title={joinParts(
+            t(`common:category.${category}`),
+            t(`common:severity.${severity}`),
+          )}
+          caption={description}
+          color={SEVERITY_COLORS[severity]}
+          icon={CATEGORY_ICONS[category]}
+          trailing={formatTime(at)}
+        />
+      ))}
+    </SectionCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.md },
+});

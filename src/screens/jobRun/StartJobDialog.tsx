@@ -1,0 +1,45 @@
+import type { JobSummary } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { useJobActions } from '../../data/jobs/useJobActions';
+import { useFormat } from '../../i18n/useFormat';
+import { useSaveAction } from './useSaveAction';
+
+interface Props {
+  job: Pick<JobSummary, 'id' | 'date'>;
+  /** A task to tick after the start. */
+  taskId?: string;
+  onClose: () => void;
+}
+
+export function StartJobDialog({ job, taskId, onClose }: Props): ReactNode {
+  const { t } = useTranslation('cleaner');
+  const { today, formatDate } = useFormat();
+  const save = useSaveAction();
+  const { startJob, setTaskDone } = useJobActions(job.id);
+
+  function handleConfirm(): void {
+    onClose();
+    save(() => {
+      startJob();
+      if (taskId) {
+        setTaskDone(taskId, true);
+      }
+    });
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('start.title')}
+      message={
+        job.date > today
+          ? t('start.earlyMessage', { date: formatDate(job.date, 'long') })
+          : t('start.tickMessage')
+      }
+      confirmLabel={t('start.action')}
+      onClose={onClose}
+      onConfirm={handleConfirm}
+    />
+  );
+}

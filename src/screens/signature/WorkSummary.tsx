@@ -1,0 +1,42 @@
+import { getJobMinutes, type Job } from '@spruceline/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UndoneTasks } from '../../components/cleaner/UndoneTasks';
+import { Row } from '../../components/layout/Row';
+import { StatTile } from '../../components/ui/StatTile';
+
+interface Props {
+  job: Job;
+  finishedAt: string;
+}
+
+/** What the customer signs for. */
+export const WorkSummary = memo(function WorkSummary({
+  job,
+  finishedAt,
+}: Props): ReactNode {
+  const { t } = useTranslation(['cleaner', 'common']);
+  const undoneCount = job.taskCount - job.doneCount;
+  const minutes = getJobMinutes(job.startedAt ?? finishedAt, finishedAt);
+  return (
+    <>
+      <Row>
+        <StatTile
+          label={t('signature.done')}
+          value={job.doneCount}
+          color="accent"
+        />
+        <StatTile
+          label={t('common:tasks.notDone')}
+          value={undoneCount}
+          color={undoneCount > 0 ? 'caution' : 'ink'}
+        />
+        <StatTile
+          label={t('signature.time')}
+          value={t('common:time.minutes', { minutes })}
+        />
+      </Row>
+      <UndoneTasks tasks={job.tasks} initialCount={1} />
+    </>
+  );
+});
