@@ -1,3 +1,4 @@
 export * from './channel';
 export * from './events';
 export * from './overview';
+export * from './report';
