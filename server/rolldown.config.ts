@@ -15,6 +15,8 @@ function isExternalModule(id: string): boolean {
 export default defineConfig({
   input: {
     main: resolve(serverDirectory, 'src/main.ts'),
+    operator: resolve(serverDirectory, 'src/operator/main.ts'),
+    // Worker threads load their script from `Adapters.workerDirectory`.
   },
   platform: 'node',
   tsconfig: resolve(serverDirectory, 'tsconfig.json'),

@@ -1,10 +1,13 @@
 import { resolve } from 'node:path';
+import { createSmtpMailer } from './adapters/smtp';
 import { createServer } from './createServer';
 import { ConfigurationError, readSettings } from './settings';
 
 try {
   const settings = readSettings(process.env);
   const server = await createServer(settings, {
+    mailer: createSmtpMailer(settings),
+    workerDirectory: import.meta.dirname,
     webDirectory: resolve(import.meta.dirname, '../web'),
   });
   console.log(`Spruceline is listening on ${server.url}`);

@@ -79,17 +79,25 @@ export const feedEventSchema = z.discriminatedUnion('type', [
 ]);
 export type FeedEvent = z.infer<typeof feedEventSchema>;
 
-export const feedQuerySchema = pageQuerySchema.extend({
-  /** Selects events with a higher `seq`, oldest first. */
-  after: z.coerce.number().int().min(0).optional(),
-  siteId: idSchema.optional(),
-  /** Comma-separated event types. */
-  types: z
-    .string()
-    .transform(value => value.split(','))
-    .pipe(z.array(z.enum(FEED_EVENT_TYPES)))
-    .optional(),
-});
+export const feedQuerySchema = pageQuerySchema
+  .extend({
+    /** Selects events with a higher `seq`, oldest first. */
+    after: z.coerce.number().int().min(0).optional(),
+    /** Selects events with a lower `seq`. */
+    before: z.coerce.number().int().min(0).optional(),
+    siteId: idSchema.optional(),
+    /** Comma-separated event types. */
+    types: z
+      .string()
+      .transform(value => value.split(','))
+      .pipe(z.array(z.enum(FEED_EVENT_TYPES)))
+      .optional(),
+  })
+  .refine(({ after = 0, before = Infinity }) => after <= before, {
+    path: ['before'],
+    error: 'Must not be lower than `after`',
+    params: { code: 'backwards_range' },
+  });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 
 /** The response to a channel join. The socket delivers every event after `seq`. */

@@ -34,6 +34,8 @@ export abstract class Adapters {
   abstract mailer?: Mailer;
   abstract geocoder?: Geocoder;
   abstract receiptVerifier?: ReceiptVerifier;
+  /** The build output that holds the worker thread scripts, as NAME.mjs. */
+  abstract workerDirectory: string;
   /** The build output of the browser app. Without it only the API is served. */
   abstract webDirectory?: string;
 }

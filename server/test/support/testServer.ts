@@ -15,7 +15,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Call at the top level of a test file. The server and its database end with the file. */
 export async function startTestServer(
-  adapters: Adapters = {},
+  adapters: Partial<Adapters> = {},
   environment: NodeJS.ProcessEnv = {},
 ) {
   const databaseName = `spruceline_test_${randomBytes(6).toString('hex')}`;
@@ -28,7 +28,10 @@ export async function startTestServer(
     PORT: '0',
     ...environment,
   });
-  const server = await createServer(settings, adapters);
+  const server = await createServer(settings, {
+    workerDirectory: inject('buildDirectory'),
+    ...adapters,
+  });
   afterAll(async () => {
     await server.close();
     await dropDatabase(databaseName);

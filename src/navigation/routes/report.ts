@@ -1,4 +1,3 @@
-import type { StackScreenProps } from '../../types/routes/params';
 import { lazyScreen } from '../lazyScreen';
 import type { StackRoute } from '../RoleDefinition';
 
@@ -8,7 +7,7 @@ export const REPORT_ROUTES: StackRoute[] = [
   {
     name: 'Report',
     path: REPORT_PATH,
-    component: lazyScreen<StackScreenProps<'Report'>>(
+    component: lazyScreen(
       async () =>
         (await import('../../screens/report/ReportScreen')).ReportScreen,
     ),

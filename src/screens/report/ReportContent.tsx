@@ -4,9 +4,10 @@ import {
   type Irregularity,
   type Job,
 } from '@spruceline/contract';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PlacementContext } from '../../components/layout/PlacementContext';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { LateTaskRow } from '../../components/report/LateTaskRow';
 import { ReportAreas } from '../../components/report/ReportAreas';
@@ -37,7 +38,8 @@ export function ReportContent({
   IrregularityActions,
 }: Props): ReactNode {
   const { t } = useTranslation('report');
-  const isWide = useIsWide();
+  const placement = use(PlacementContext);
+  const hasTwoColumns = useIsWide() && placement !== 'pane';
   const { irregularities, signature } = getSignedEntries(job);
   const lateEntries = getEntriesAfterSignOff(job);
 
@@ -52,7 +54,7 @@ export function ReportContent({
     );
   }
 
-  const irregularitySection = (isWide || irregularities.length > 0) && (
+  const irregularitySection = (hasTwoColumns || irregularities.length > 0) && (
     <SectionCard title={t('irregularities.title')}>
       {irregularities.map(renderIrregularity)}
       {irregularities.length === 0 && (
@@ -95,14 +97,14 @@ export function ReportContent({
       left={
         <>
           {summary}
-          {isWide && <ReportAreas job={job} />}
+          {hasTwoColumns && <ReportAreas job={job} />}
         </>
       }
       right={
         <>
           {actions}
           {irregularitySection}
-          {!isWide && <ReportAreas job={job} />}
+          {!hasTwoColumns && <ReportAreas job={job} />}
           {signatureSection}
           {lateSection}
         </>

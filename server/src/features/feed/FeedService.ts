@@ -4,25 +4,24 @@ import * as z from 'zod';
 import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import { decodeCursor, toPage } from '../../http/pagination';
-import { ProblemError } from '../../http/ProblemError';
 import { type StoredEvent, toViewerEvent } from './viewerEvent';
 
-/** Selects the events beyond `seq`. A cursor keeps the direction of its first page. */
+/** Both bounds are exclusive. A cursor holds the range that remains. */
 const rangeSchema = z.strictObject({
   order: z.enum(['ASC', 'DESC']),
-  seq: z.int().min(0),
+  after: z.int(),
+  before: z.int(),
 });
 type Range = z.infer<typeof rangeSchema>;
 
-function getRange({ after, cursor }: FeedQuery): Range {
-  const cursorRange = decodeCursor(cursor, rangeSchema);
-  if (after === undefined) {
-    return cursorRange ?? { order: 'DESC', seq: Number.MAX_SAFE_INTEGER };
-  }
-  if (cursorRange?.order === 'DESC') {
-    throw new ProblemError('invalid_cursor');
-  }
-  return { order: 'ASC', seq: Math.max(after, cursorRange?.seq ?? 0) };
+function getRange({ after, before, cursor }: FeedQuery): Range {
+  return (
+    decodeCursor(cursor, rangeSchema) ?? {
+      order: after === undefined ? 'DESC' : 'ASC',
+      after: after ?? 0,
+      before: before ?? Number.MAX_SAFE_INTEGER,
+    }
+  );
 }
 
 /** Repeats the policy's filter for the actor's role, so that an index serves it. */
@@ -51,19 +50,23 @@ export class FeedService {
     actor: UserActor,
     query: FeedQuery,
   ): Promise<Page<FeedEvent>> {
-    const { order, seq } = getRange(query);
+    const { order, after, before } = getRange(query);
     const source = getSource(actor);
     const rows = await this.database.readAs(actor, transaction =>
       transaction.query<StoredEvent>(
         `SELECT seq, payload FROM ${source.sql}
-           AND seq ${order === 'ASC' ? '>' : '<'} $2
-           AND ($3::uuid IS NULL OR site_id = $3)
-           AND ($4::text[] IS NULL OR type = ANY ($4))
-         ORDER BY seq ${order} LIMIT $5`,
-        [source.id, seq, query.siteId, query.types, query.limit + 1],
+           AND seq > $2 AND seq < $3
+           AND ($4::uuid IS NULL OR site_id = $4)
+           AND ($5::text[] IS NULL OR type = ANY ($5))
+         ORDER BY seq ${order} LIMIT $6`,
+        [source.id, after, before, query.siteId, query.types, query.limit + 1],
       ),
     );
     const events = rows.map(row => toViewerEvent(row, actor));
-    return toPage(events, query.limit, event => ({ order, seq: event.seq }));
+    return toPage(events, query.limit, ({ seq }) =>
+      order === 'ASC'
+        ? { order, after: seq, before }
+        : { order, after, before: seq },
+    );
   }
 }
