@@ -4,3 +4,4 @@ export * from './customers';
 export * from './feed';
 export * from './jobs';
 export * from './problems';
+export * from './reports';

@@ -7,6 +7,7 @@ import { AccountsModule } from './features/accounts/AccountsModule';
 import { CustomersModule } from './features/customers/CustomersModule';
 import { FeedModule } from './features/feed/FeedModule';
 import { JobsModule } from './features/jobs/JobsModule';
+import { ReportsModule } from './features/reports/ReportsModule';
 import { AccessGuard } from './http/AccessGuard';
 import { Authenticator } from './http/Authenticator';
 import { HealthController } from './http/HealthController';
@@ -22,7 +23,13 @@ interface Infrastructure {
 }
 
 @Module({
-  imports: [AccountsModule, CustomersModule, FeedModule, JobsModule],
+  imports: [
+    AccountsModule,
+    CustomersModule,
+    FeedModule,
+    JobsModule,
+    ReportsModule,
+  ],
   controllers: [HealthController],
 })
 export class AppModule {
