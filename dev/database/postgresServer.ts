@@ -1,8 +1,11 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { ConfigurationError } from '../../server/src/settings';
+import { getConnectionAdvice } from './connectionAdvice';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const CONNECT_TIMEOUT_MS = 15_000;
 
 /**
  * Returns the URL of `databaseName` on the developer's PostgreSQL server: the one
@@ -24,15 +27,22 @@ export function getDatabaseUrl(databaseName: string): string {
   return `postgres:///${databaseName}?${parameters}`;
 }
 
-/** Runs one statement in the maintenance database `postgres`. */
+/** Runs one statement on a connection of its own. */
 export async function queryServer<Row extends pg.QueryResultRow>(
   sql: string,
   values: unknown[] = [],
+  databaseName = 'postgres',
 ): Promise<Row[]> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl(databaseName),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   try {
+    await client.connect();
     return (await client.query<Row>(sql, values)).rows;
+  } catch (error) {
+    const advice = getConnectionAdvice(error as Error, client);
+    throw advice === null ? error : new ConfigurationError(advice);
   } finally {
     await client.end();
   }

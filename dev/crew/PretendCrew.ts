@@ -1,0 +1,70 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { WORKERS } from '../demo/content/workers';
+import { TEST_LOGINS } from '../demo/testLogins';
+import { CrewMember } from './CrewMember';
+import { ensureVisibleJob } from './ensureVisibleJob';
+
+/** The test cleaner is no member, so a job that is theirs alone is never touched. */
+const CREW = Object.values(WORKERS).filter(
+  ({ email }) => email !== TEST_LOGINS.cleaner.email,
+);
+
+/** Works through the demo company's jobs of today, one member's step at a time. */
+export class PretendCrew {
+  private shift?: AbortController;
+
+  constructor(
+    private readonly apiUrl: string,
+    /** Called when the crew stops by itself. */
+    private readonly onStop: () => void,
+    private readonly stepIntervalMs = 2000,
+  ) {}
+
+  setWorking(isWorking: boolean): void {
+    if (!isWorking) {
+      this.shift?.abort();
+      this.shift = undefined;
+    } else if (this.shift === undefined) {
+      this.shift = new AbortController();
+      void this.runShift(this.shift.signal);
+    }
+  }
+
+  private async runShift(signal: AbortSignal): Promise<void> {
+    try {
+      await ensureVisibleJob(this.apiUrl);
+      await this.workUntilIdle(await this.signInMembers(), signal);
+    } catch (error) {
+      if (signal.aborted) {
+        return;
+      }
+      console.warn(`The pretend crew stopped: ${String(error)}`);
+    }
+    this.shift = undefined;
+    this.onStop();
+  }
+
+  /** Omits a worker whom an admin has deactivated. */
+  private async signInMembers(): Promise<CrewMember[]> {
+    const results = await Promise.allSettled(
+      CREW.map(worker => CrewMember.signIn(this.apiUrl, worker)),
+    );
+    return results.flatMap(result =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
+  }
+
+  private async workUntilIdle(
+    members: CrewMember[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    let hasWorked = true;
+    while (hasWorked) {
+      hasWorked = false;
+      for (const member of members) {
+        await sleep(this.stepIntervalMs, undefined, { signal });
+        hasWorked = (await member.performNextStep()) || hasWorked;
+      }
+    }
+  }
+}

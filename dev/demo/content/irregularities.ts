@@ -1,0 +1,66 @@
+import type { IrregularityCategory, Severity } from '@spruceline/contract';
+import type { PhotoScene } from '../images/drawPhoto';
+
+export interface DemoIrregularity {
+  category: IrregularityCategory;
+  severity: Severity;
+  description: string;
+  resolutionNote: string;
+  photo?: PhotoScene;
+}
+
+export const LEAKING_TAP: DemoIrregularity = {
+  category: 'damage',
+  severity: 'high',
+  description: 'Tap on the left basin is leaking',
+  resolutionNote: 'The plumber replaced the cartridge',
+  photo: 'leakingTap',
+};
+
+export const IRREGULARITIES: DemoIrregularity[] = [
+  {
+    category: 'damage',
+    severity: 'medium',
+    description: 'Crack in the glass beside the entrance door',
+    resolutionNote: 'Reported to the landlord, who has ordered a new pane',
+    photo: 'crackedGlass',
+  },
+  {
+    category: 'missing_supplies',
+    severity: 'low',
+    description: 'No hand towels left in the store cupboard',
+    resolutionNote: 'Hand towels restocked',
+    photo: 'emptyShelf',
+  },
+  {
+    category: 'missing_supplies',
+    severity: 'low',
+    description: 'Down to the last roll of bin liners',
+    resolutionNote: 'Two boxes delivered',
+  },
+  {
+    category: 'access_denied',
+    severity: 'medium',
+    description: 'Store room is locked and our key no longer fits',
+    resolutionNote: 'New key collected from reception',
+  },
+  {
+    category: 'extra_dirt',
+    severity: 'medium',
+    description: 'Large coffee stain on the carpet by the window',
+    resolutionNote: 'Removed with the carpet extractor, at no charge',
+    photo: 'carpetStain',
+  },
+  {
+    category: 'extra_dirt',
+    severity: 'low',
+    description: 'Plaster dust everywhere after the electrician’s visit',
+    resolutionNote: 'Extra half hour agreed by phone',
+  },
+  {
+    category: 'other',
+    severity: 'high',
+    description: 'Back window was wide open on arrival. Closed and locked it',
+    resolutionNote: 'Customer informed. Nothing is missing',
+  },
+];

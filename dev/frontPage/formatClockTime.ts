@@ -1,0 +1,3 @@
+export function formatClockTime(instant: string | number): string {
+  return new Date(instant).toLocaleTimeString([], { timeStyle: 'short' });
+}
