@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { CenteredScreen } from '../components/layout/CenteredScreen';
-import { Button } from '../components/ui/Button';
+import { LapsedScreen } from '../screens/subscription/LapsedScreen';
+import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 
 interface Props {
   /** Lets an admin on to read and export. Undefined for the other roles. */
@@ -9,12 +8,9 @@ interface Props {
 }
 
 export function LapsedGate({ onContinue }: Props): ReactNode {
-  const { t } = useTranslation(['common', 'problems']);
-  return (
-    <CenteredScreen title={t('problems:subscription_inactive')}>
-      {onContinue && (
-        <Button label={t('actions.continue')} onPress={onContinue} />
-      )}
-    </CenteredScreen>
+  return onContinue ? (
+    <PaywallScreen onContinue={onContinue} />
+  ) : (
+    <LapsedScreen />
   );
 }

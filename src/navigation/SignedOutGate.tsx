@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { CenteredScreen } from '../components/layout/CenteredScreen';
-
-export function SignedOutGate(): ReactNode {
-  return <CenteredScreen title="Spruceline" />;
-}
+export { SignInScreen as SignedOutGate } from '../screens/signIn/SignInScreen';

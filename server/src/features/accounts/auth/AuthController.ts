@@ -64,12 +64,12 @@ export class AuthController {
     return this.sessions.logOut(actor);
   }
 
-  @Post('logout-all')
+  @Post('logout-others')
   @Roles('admin', 'cleaner', 'customer')
   @AllowLapsed()
   @Responds(204)
-  logOutEverywhere(@CurrentActor() actor: UserActor): Promise<void> {
-    return this.sessions.logOutEverywhere(actor);
+  logOutOthers(@CurrentActor() actor: UserActor): Promise<void> {
+    return this.sessions.logOutOthers(actor);
   }
 
   @Patch('me')

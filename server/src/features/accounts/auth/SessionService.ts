@@ -55,10 +55,10 @@ export class SessionService {
     );
   }
 
-  logOutEverywhere(actor: UserActor): Promise<void> {
+  logOutOthers(actor: UserActor): Promise<void> {
     // Only admins and the system actor may delete a sign-in code.
     return this.database.runAs(SYSTEM_ACTOR, transaction =>
-      revokeAccess(transaction, actor.userId),
+      revokeAccess(transaction, actor.userId, actor.sessionId),
     );
   }
 

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { useRequestCode } from '../../data/account/useSignIn';
+import { useNow } from '../../hooks/useNow';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+
+/** A new code replaces the previous one, so that one gets time to arrive. */
+const COOLDOWN_SECONDS = 20;
+
+interface Props {
+  email: string;
+  onResent: () => void;
+}
+
+export function ResendCodeButton({ email, onResent }: Props): ReactNode {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const requestCode = useRequestCode();
+  const [sentAt, setSentAt] = useState(Date.now);
+  const elapsedMs = Math.max(0, useNow(1000) - sentAt);
+  const seconds = COOLDOWN_SECONDS - Math.round(elapsedMs / 1000);
+
+  function resendCode(): void {
+    requestCode.mutate(email, {
+      onSuccess: () => {
+        setSentAt(Date.now());
+        onResent();
+      },
+    });
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant="text"
+        label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
+        disabled={seconds > 0}
+        loading={requestCode.isPending}
+        onPress={resendCode}
+      />
+      {requestCode.isSuccess && (
+        <Notice variant="success" message={t('code.resent')} />
+      )}
+      {requestCode.isError && (
+        <Notice variant="error" message={getErrorMessage(requestCode.error)} />
+      )}
+    </>
+  );
+}
