@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, getWeekday } from '../common/companyTime';
-import type { Repeat } from './repeats';
+import type { Repeat, UpdateRepeat } from './repeats';
 import type { HandOver } from './requests';
 
 /** A repeat's jobs exist up to this many days after today. */
@@ -60,6 +60,40 @@ export function findNextOccurrence(
   const first = from > recurrence.startDate ? from : recurrence.startDate;
   const last = addDays(first, recurrence.intervalWeeks * 7);
   return listOccurrences(recurrence, first, last)[0] ?? null;
+}
+
+/** A new interval counts from the first job on or after `from`. */
+export function createRepeatPatch(
+  repeat: Recurrence,
+  { from, ...fields }: UpdateRepeat,
+): Omit<UpdateRepeat, 'from'> & Pick<Repeat, 'anchorDate'> {
+  const { intervalWeeks = repeat.intervalWeeks, weekdays = repeat.weekdays } =
+    fields;
+  const firstDate = from > repeat.startDate ? from : repeat.startDate;
+  const anchorDate =
+    intervalWeeks === repeat.intervalWeeks
+      ? repeat.anchorDate
+      : findFirstWeekday(firstDate, weekdays);
+  return { ...fields, anchorDate };
+}
+
+/** Returns the first date from `today` on where `edit` may add or drop a job, or null. */
+export function findRecurrenceChangeDate(
+  repeat: Recurrence,
+  edit: UpdateRepeat,
+  today: string,
+): string | null {
+  const changesPattern = (edit.weekdays ?? edit.intervalWeeks) !== undefined;
+  const endDates =
+    edit.endDate === undefined ? [] : [repeat.endDate, edit.endDate];
+  const [firstDate] = [
+    ...(changesPattern ? [edit.from] : []),
+    ...endDates.flatMap(date => (date === null ? [] : addDays(date, 1))),
+  ].sort();
+  if (firstDate === undefined) {
+    return null;
+  }
+  return firstDate > today ? firstDate : today;
 }
 
 /** Returns the workers of a job on `date` after `handOvers`, applied in order. */

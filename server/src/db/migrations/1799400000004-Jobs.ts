@@ -1,23 +1,33 @@
 import { ForwardMigration } from './ForwardMigration';
 import {
   ACTOR_CUSTOMER_ID,
+  ACTOR_USER_ID,
+  createAdminPolicies,
   createPolicies,
   IS_ADMIN,
   IS_CLEANER,
 } from './policies';
 
 function createWriteCondition(jobIdColumn: string): string {
-  return `${IS_ADMIN} OR (${IS_CLEANER} AND actor_is_assigned(${jobIdColumn}))`;
+  return `${jobIdColumn} = (SELECT actor_job_id())
+    OR ${IS_ADMIN} OR (${IS_CLEANER} AND actor_is_assigned(${jobIdColumn}))`;
 }
 
 const IS_OWN_CUSTOMER = `customer_id = ${ACTOR_CUSTOMER_ID}`;
 const MAY_WRITE = createWriteCondition('job_id');
 const MAY_READ = `${IS_OWN_CUSTOMER} OR ${MAY_WRITE}`;
-const ENTRY_CONDITIONS = {
-  select: MAY_READ,
-  insert: MAY_WRITE,
-  update: MAY_WRITE,
-};
+const IS_OWN_ROW = `user_id = ${ACTOR_USER_ID}`;
+const MAY_REPORT = `${IS_OWN_ROW} AND (job_id IS NULL OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_id)
+  OR EXISTS (SELECT FROM former_job_workers former WHERE former.job_id = sync_problems.job_id))`;
+
+function createEntryPolicies(table: string, authorColumn: string): string {
+  const isAuthor = `${authorColumn} = ${ACTOR_USER_ID} AND (${MAY_WRITE})`;
+  return createPolicies(table, {
+    select: MAY_READ,
+    insert: isAuthor,
+    update: `${IS_ADMIN} OR ${isAuthor}`,
+  });
+}
 
 // Child rows repeat company_id and customer_id so that policies need no join.
 const JOB_REFERENCE = `
@@ -29,7 +39,7 @@ const JOB_REFERENCE = `
 const ENTRY_LOCATION = `
   lat double precision,
   lng double precision,
-  accuracy real,
+  accuracy double precision,
   address text,
   site_proximity text`;
 
@@ -41,6 +51,48 @@ export class Jobs1799400000004 extends ForwardMigration {
     LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN
       RETURN EXISTS (SELECT FROM job_workers WHERE job_id = job AND user_id = actor_user_id());
     END $$;
+
+    -- The job in the setting actor.job_id, if the actor is assigned to it. Lets a
+    -- policy check the assignment once for a statement instead of once for each row.
+    CREATE FUNCTION actor_job_id() RETURNS uuid LANGUAGE plpgsql STABLE AS $$
+    DECLARE
+      job uuid := nullif(current_setting('actor.job_id', true), '');
+    BEGIN
+      RETURN CASE WHEN job IS NOT NULL AND actor_role() = 'cleaner' AND actor_is_assigned(job) THEN job END;
+    END $$;
+
+    CREATE TABLE repeats (
+      id uuid PRIMARY KEY,
+      company_id uuid NOT NULL,
+      customer_id uuid NOT NULL,
+      site_id uuid NOT NULL,
+      weekdays integer[] NOT NULL,
+      interval_weeks integer NOT NULL,
+      start_date date NOT NULL,
+      end_date date,
+      anchor_date date NOT NULL,
+      start_time text,
+      note text NOT NULL DEFAULT '',
+      worker_ids uuid[] NOT NULL,
+      tasks jsonb NOT NULL,
+      generated_until date NOT NULL,
+      FOREIGN KEY (company_id, customer_id, site_id) REFERENCES sites (company_id, customer_id, id) ON DELETE CASCADE
+    );
+    CREATE INDEX ON repeats (company_id, customer_id, site_id);
+    ${createAdminPolicies('repeats')}
+
+    -- Stored so that the jobs which a repeat generates later are handed over too.
+    CREATE TABLE hand_overs (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      company_id uuid NOT NULL,
+      repeat_id uuid NOT NULL REFERENCES repeats ON DELETE CASCADE,
+      from_worker_id uuid NOT NULL,
+      to_worker_id uuid NOT NULL,
+      from_date date NOT NULL,
+      to_date date NOT NULL
+    );
+    CREATE INDEX ON hand_overs (repeat_id);
+    ${createAdminPolicies('hand_overs')}
 
     CREATE TABLE jobs (
       id uuid PRIMARY KEY,
@@ -63,7 +115,7 @@ export class Jobs1799400000004 extends ForwardMigration {
       start_received_at timestamptz(3),
       start_lat double precision,
       start_lng double precision,
-      start_accuracy real,
+      start_accuracy double precision,
       address text,
       site_proximity text,
       last_entry_at timestamptz(3),
@@ -74,28 +126,45 @@ export class Jobs1799400000004 extends ForwardMigration {
       signature_id uuid,
       signature_skip_reason text,
       invoiced boolean NOT NULL DEFAULT false,
-      repeat_id uuid,
+      repeat_id uuid REFERENCES repeats,
+      -- The date that the repeat generated the job for. It stays when the job is moved.
+      occurrence_date date,
+      cancel_cause text,
       time_flags text[] NOT NULL DEFAULT '{}',
       time_note text,
       UNIQUE (id, company_id, customer_id),
+      UNIQUE (repeat_id, occurrence_date),
       FOREIGN KEY (company_id, customer_id, site_id) REFERENCES sites (company_id, customer_id, id)
     ) WITH (fillfactor = 85);
     CREATE INDEX ON jobs (company_id, date);
     CREATE INDEX ON jobs (company_id, status, date);
     CREATE INDEX ON jobs (customer_id, date);
+    CREATE INDEX ON jobs (customer_id, status, date);
     CREATE INDEX ON jobs (site_id, date);
+    CREATE INDEX ON jobs (company_id, customer_id, date) WHERE status = 'completed' AND NOT invoiced;
+    CREATE INDEX ON jobs (company_id, date) WHERE time_flags <> '{}' AND time_note IS NULL;
     ${createPolicies('jobs', { select: `${IS_OWN_CUSTOMER} OR ${createWriteCondition('id')}`, insert: IS_ADMIN, update: createWriteCondition('id') })}
 
     CREATE TABLE job_workers (
       ${JOB_REFERENCE},
       site_id uuid NOT NULL,
+      date date NOT NULL,
       user_id uuid NOT NULL,
       name text NOT NULL,
       PRIMARY KEY (job_id, user_id),
       FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
     );
     CREATE INDEX ON job_workers (user_id, customer_id, site_id);
-    ${createPolicies('job_workers', { select: MAY_READ, insert: IS_ADMIN, update: IS_ADMIN, delete: IS_ADMIN })}
+    CREATE INDEX ON job_workers (user_id, date);
+    ${createAdminPolicies('job_workers', MAY_READ)}
+
+    -- A former worker may still report the work that their device holds for the job.
+    CREATE TABLE former_job_workers (
+      ${JOB_REFERENCE},
+      user_id uuid NOT NULL,
+      PRIMARY KEY (job_id, user_id)
+    );
+    ${createAdminPolicies('former_job_workers', IS_OWN_ROW)}
 
     CREATE TABLE task_entries (
       id uuid PRIMARY KEY,
@@ -116,9 +185,9 @@ export class Jobs1799400000004 extends ForwardMigration {
       undone_at timestamptz(3),
       FOREIGN KEY (company_id, customer_id, area_id) REFERENCES areas (company_id, customer_id, id)
     ) WITH (fillfactor = 70);
-    CREATE INDEX ON task_entries (job_id);
+    CREATE INDEX ON task_entries (job_id, area_id);
     CREATE INDEX ON task_entries (area_id);
-    ${createPolicies('task_entries', { ...ENTRY_CONDITIONS, insert: IS_ADMIN, delete: IS_ADMIN })}
+    ${createPolicies('task_entries', { select: MAY_READ, insert: IS_ADMIN, update: MAY_WRITE, delete: IS_ADMIN })}
 
     CREATE TABLE irregularities (
       id uuid PRIMARY KEY,
@@ -142,7 +211,8 @@ export class Jobs1799400000004 extends ForwardMigration {
     CREATE INDEX ON irregularities (job_id);
     CREATE INDEX ON irregularities (company_id, resolved, at);
     CREATE INDEX ON irregularities (customer_id, resolved, at);
-    ${createPolicies('irregularities', ENTRY_CONDITIONS)}
+    CREATE INDEX ON irregularities (company_id, at);
+    ${createEntryPolicies('irregularities', 'reported_by')}
 
     CREATE TABLE signatures (
       id uuid PRIMARY KEY,
@@ -152,10 +222,9 @@ export class Jobs1799400000004 extends ForwardMigration {
       signed_at timestamptz(3) NOT NULL,
       received_at timestamptz(3) NOT NULL,
       collected_by uuid NOT NULL,
-      after_sign_off boolean NOT NULL DEFAULT false,
-      UNIQUE (job_id)
+      after_sign_off boolean NOT NULL DEFAULT false
     );
-    ${createPolicies('signatures', ENTRY_CONDITIONS)}
+    ${createEntryPolicies('signatures', 'collected_by')}
 
     CREATE TABLE images (
       id uuid PRIMARY KEY,
@@ -167,6 +236,42 @@ export class Jobs1799400000004 extends ForwardMigration {
     ALTER TABLE images ALTER content SET STORAGE EXTERNAL;
     CREATE INDEX ON images (job_id);
     ${createPolicies('images', { select: MAY_READ, insert: MAY_WRITE })}
+
+    CREATE TABLE sync_problems (
+      id uuid PRIMARY KEY,
+      company_id uuid NOT NULL,
+      job_id uuid REFERENCES jobs,
+      user_id uuid NOT NULL,
+      kind text NOT NULL,
+      code text NOT NULL,
+      entries jsonb NOT NULL DEFAULT '[]',
+      -- In the future for an announced image that is not overdue yet.
+      reported_at timestamptz(3) NOT NULL,
+      dismissed boolean NOT NULL DEFAULT false,
+      FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+    );
+    CREATE INDEX ON sync_problems (company_id, dismissed, reported_at);
+    CREATE INDEX ON sync_problems (job_id);
+    ${createPolicies('sync_problems', { select: `${IS_ADMIN} OR ${IS_OWN_ROW}`, insert: MAY_REPORT, update: `${IS_ADMIN} OR ${MAY_REPORT}`, delete: IS_OWN_ROW })}
+    CREATE FUNCTION job_has_unsynced_work(job uuid) RETURNS boolean
+    LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp
+      RETURN EXISTS (
+        SELECT FROM sync_problems WHERE job_id = job AND company_id = actor_company_id() AND kind = 'write'
+      );
+
+    -- Public data that all companies share. The Mercator projection is conformal,
+    -- so the nearest point in it is the nearest address.
+    CREATE TABLE addresses (
+      lat double precision,
+      lng double precision,
+      mercator_point point NOT NULL,
+      address text NOT NULL,
+      PRIMARY KEY (lat, lng)
+    );
+    CREATE INDEX ON addresses USING gist (mercator_point);
+    ALTER TABLE addresses ENABLE ROW LEVEL SECURITY;
+    CREATE POLICY addresses_select ON addresses FOR SELECT USING (true);
+    CREATE POLICY addresses_write ON addresses USING ((SELECT actor_role() = 'system'));
 
     -- A job's copied names follow their records until the job is completed.
     CREATE FUNCTION copy_names_to_open_jobs() RETURNS trigger

@@ -2,6 +2,7 @@ import type {
   AreaType,
   IrregularityCategory,
   JobStatus,
+  RepeatTask,
   Severity,
   SiteProximity,
   TimeFlag,
@@ -9,6 +10,9 @@ import type {
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { CompanyRecord } from '../../db/CompanyRecord';
 import { InstantColumn } from '../../db/InstantColumn';
+
+/** A job is reinstated when its cause is reverted, unless the cause is `admin`. */
+export type CancelCause = 'admin' | 'site_inactive' | 'repeat_changed';
 
 @Entity('jobs')
 export class JobEntity extends CompanyRecord {
@@ -29,7 +33,7 @@ export class JobEntity extends CompanyRecord {
   @InstantColumn() startReceivedAt!: string | null;
   @Column('float8') startLat!: number | null;
   @Column('float8') startLng!: number | null;
-  @Column('real') startAccuracy!: number | null;
+  @Column('float8') startAccuracy!: number | null;
   @Column('text') address!: string | null;
   @Column('text') siteProximity!: SiteProximity;
   @InstantColumn() lastEntryAt!: string | null;
@@ -41,6 +45,8 @@ export class JobEntity extends CompanyRecord {
   @Column('text') signatureSkipReason!: string | null;
   @Column('boolean') invoiced!: boolean;
   @Column('uuid') repeatId!: string | null;
+  @Column('date') occurrenceDate!: string | null;
+  @Column('text') cancelCause!: CancelCause | null;
   @Column('text', { array: true }) timeFlags!: TimeFlag[];
   @Column('text') timeNote!: string | null;
 }
@@ -52,6 +58,7 @@ export class JobWorkerEntity {
   @Column('uuid') companyId!: string;
   @Column('uuid') customerId!: string;
   @Column('uuid') siteId!: string;
+  @Column('date') date!: string;
   @Column('text') name!: string;
 }
 
@@ -63,7 +70,7 @@ abstract class JobChildRecord extends CompanyRecord {
 abstract class LocatedRecord extends JobChildRecord {
   @Column('float8') lat!: number | null;
   @Column('float8') lng!: number | null;
-  @Column('real') accuracy!: number | null;
+  @Column('float8') accuracy!: number | null;
   @Column('text') address!: string | null;
   @Column('text') siteProximity!: SiteProximity;
 }
@@ -119,7 +126,24 @@ export class ImageEntity extends JobChildRecord {
   @Column('bytea') content!: Buffer;
 }
 
+@Entity('repeats')
+export class RepeatEntity extends CompanyRecord {
+  @Column('uuid') customerId!: string;
+  @Column('uuid') siteId!: string;
+  @Column('integer', { array: true }) weekdays!: number[];
+  @Column('integer') intervalWeeks!: number;
+  @Column('date') startDate!: string;
+  @Column('date') endDate!: string | null;
+  @Column('date') anchorDate!: string;
+  @Column('text') startTime!: string | null;
+  @Column('text') note!: string;
+  @Column('uuid', { array: true }) workerIds!: string[];
+  @Column('jsonb') tasks!: RepeatTask[];
+  @Column('date') generatedUntil!: string;
+}
+
 export const JOB_ENTITIES = [
+  RepeatEntity,
   JobEntity,
   JobWorkerEntity,
   TaskEntryEntity,

@@ -1,0 +1,103 @@
+import { Injectable, StreamableFile } from '@nestjs/common';
+import type { UploadFields, UploadResult } from '@spruceline/contract';
+import type { UserActor } from '../../db/Actor';
+import { Database } from '../../db/Database';
+import type { Transaction } from '../../db/Transaction';
+import { ProblemError, requireFound } from '../../http/ProblemError';
+import { clearExpectedImage } from '../attention/expectedImages';
+import {
+  ImageEntity,
+  IrregularityEntity,
+  SignatureEntity,
+} from '../jobs/entities';
+import { lockAssignedJob } from '../jobs/jobGuards';
+import { getImageUrl, toJobReference } from '../jobs/jobRecords';
+import { JobWriter } from '../jobs/JobWriter';
+import { normalizeImage } from './normalizeImage';
+import type { Upload } from './readUpload';
+
+interface UploadTarget {
+  jobId: string;
+  authorId: string;
+  url: string | null;
+  isAnnounced: boolean;
+}
+
+const SELECT_TARGET = {
+  signature:
+    'SELECT job_id, collected_by AS author_id, image_url AS url, true AS is_announced FROM signatures WHERE id = $1',
+  photo:
+    'SELECT job_id, reported_by AS author_id, photo_url AS url, has_photo AS is_announced FROM irregularities WHERE id = $1',
+};
+
+async function readOwnTarget(
+  transaction: Transaction,
+  actor: UserActor,
+  { kind, targetId }: UploadFields,
+): Promise<UploadTarget> {
+  const [row] = await transaction.query<UploadTarget>(SELECT_TARGET[kind], [
+    targetId,
+  ]);
+  const target = requireFound(row);
+  if (target.authorId !== actor.userId) {
+    throw new ProblemError('forbidden', {
+      detail: 'Only the author of `targetId` may upload its image.',
+    });
+  }
+  return target;
+}
+
+@Injectable()
+export class UploadsService {
+  constructor(
+    private readonly database: Database,
+    private readonly jobWriter: JobWriter,
+  ) {}
+
+  /** A target takes one image. A later upload succeeds and leaves it unchanged. */
+  async saveUpload(actor: UserActor, upload: Upload): Promise<UploadResult> {
+    const { kind, targetId: id } = upload;
+    const { jobId } = await this.database.readAs(actor, transaction =>
+      readOwnTarget(transaction, actor, upload),
+    );
+    // Decoding is slow, so it holds neither a connection nor the job's lock.
+    const image = await normalizeImage(upload.file, kind);
+    const url = getImageUrl(id);
+    await this.database.runAs(actor, async transaction => {
+      const job = await lockAssignedJob(transaction, actor, jobId);
+      const target = await readOwnTarget(transaction, actor, upload);
+      if (target.url !== null) {
+        return;
+      }
+      if (job.status === 'completed' && !target.isAnnounced) {
+        throw new ProblemError('job_completed');
+      }
+      const { manager } = transaction;
+      await manager.insert(ImageEntity, {
+        id,
+        ...toJobReference(job),
+        ...image,
+      });
+      if (kind === 'signature') {
+        await manager.update(SignatureEntity, { id }, { imageUrl: url });
+      } else {
+        await manager.update(
+          IrregularityEntity,
+          { id },
+          { hasPhoto: true, photoUrl: url },
+        );
+      }
+      await clearExpectedImage(transaction, id);
+      await this.jobWriter.changeJobs(transaction, actor, [job], 'image');
+    });
+    return { url };
+  }
+
+  async getImage(actor: UserActor, id: string): Promise<StreamableFile> {
+    const image = await this.database.readAs(actor, ({ manager }) =>
+      manager.findOneBy(ImageEntity, { id }),
+    );
+    const { content, contentType } = requireFound(image);
+    return new StreamableFile(content, { type: contentType });
+  }
+}
