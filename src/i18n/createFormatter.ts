@@ -4,6 +4,7 @@ import {
   getCompanyDate,
   MINUTE_MS,
   toCompanyTime,
+  type CsvSeparator,
   type EntryLocation,
   type ZoneOffset,
 } from '@spruceline/contract';
@@ -51,6 +52,8 @@ export interface Formatter {
   formatTime(instant: Instant): string;
   /** `time` is HH:MM. */
   formatClockTime(time: string): string;
+  /** A job's day, with its planned start time if it has one. */
+  formatPlannedStart(job: { date: string; startTime: string | null }): string;
   /** "Today 18:02" */
   formatDateTime(instant: Instant): string;
   /** The time alone if `instant` is on `date`, else with its date. */
@@ -60,6 +63,8 @@ export interface Formatter {
   /** "1 h 32 min" */
   formatDuration(minutes: number): string;
   formatNumber(value: number): string;
+  /** What Excel expects in this locale: a semicolon where the decimal mark is a comma. */
+  readonly csvSeparator: CsvSeparator;
   /** A `ratio` below 1 never reads 100%. */
   formatPercent(ratio: number): string;
   /** "Ana, Ioana and Tomasz" */
@@ -121,6 +126,9 @@ export function createFormatter(
       getDateFormat('time').format(toCompanyTime(instant, zoneOffsets)),
     formatClockTime: time =>
       getDateFormat('time').format(new Date(`${today}T${time}:00Z`)),
+    formatPlannedStart: ({ date, startTime }) =>
+      formatter.formatDay(date) +
+      (startTime ? ` ${formatter.formatClockTime(startTime)}` : ''),
     formatDateTime: instant =>
       `${formatter.formatDay(formatter.toDate(instant))} ${formatter.formatTime(instant)}`,
     formatTimeOn(instant, date) {
@@ -152,6 +160,9 @@ export function createFormatter(
       return minutes % 60 === 0 ? hoursText : `${hoursText} ${minutesText}`;
     },
     formatNumber: value => getNumberFormat().format(value),
+    get csvSeparator() {
+      return formatter.formatNumber(0.5).includes(',') ? 'semicolon' : 'comma';
+    },
     formatPercent: ratio =>
       getPercentFormat().format(ratio < 1 ? Math.min(ratio, 0.99) : ratio),
     formatNames: names =>

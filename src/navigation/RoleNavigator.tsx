@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
-  useEffect,
   useMemo,
   type ComponentType,
   type ReactElement,
@@ -10,15 +9,11 @@ import {
 import { LoadBoundary } from '../components/layout/LoadBoundary';
 import { PlacementContext } from '../components/layout/PlacementContext';
 import type { StackParams } from '../types/routes/params';
-import { prefetchScreens } from './lazyScreen';
 import { NavigationRoot } from './NavigationRoot';
 import { PhoneHeader } from './PhoneHeader';
 import type { RoleDefinition } from './RoleDefinition';
 import { TabBar } from './TabBar';
 import { WideHeader } from './WideHeader';
-
-/** Late enough not to compete with the first screen's data. */
-const PREFETCH_DELAY_MS = 5000;
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -47,11 +42,6 @@ export function RoleNavigator({
     }),
     [tabs, screens],
   );
-
-  useEffect(() => {
-    const timer = setTimeout(prefetchScreens, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <NavigationRoot<StackParams> paths={paths}>

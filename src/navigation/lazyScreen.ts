@@ -1,11 +1,11 @@
-import { lazy, type ComponentType } from 'react';
+import { lazy, type ComponentType, type FunctionComponent } from 'react';
 
 const loaders = new Set<() => Promise<unknown>>();
 
 /** Splits a screen into a chunk of its own: `lazyScreen(async () => (await import('./A')).A)`. */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): FunctionComponent<Props> {
   loaders.add(load);
   return lazy(async () => ({ default: await load() }));
 }

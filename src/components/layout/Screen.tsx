@@ -10,8 +10,8 @@ import { PlacementContext } from './PlacementContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
-  /** The browser tab's title. Defaults to `title`. */
-  pageTitle?: string;
+  /** The browser tab's title. Defaults to `title`; null leaves it to the content. */
+  pageTitle?: string | null;
   /** Omits the title row, for content that brings its own. */
   hideHeader?: boolean;
   /** Stays under the title while the content scrolls. */
@@ -81,7 +81,9 @@ export function Screen({
         placement === 'tab' && isWide && { paddingBottom: insets.bottom },
       ]}
     >
-      {!isPane && <PageTitle title={pageTitle ?? headerProps.title} />}
+      {!isPane && pageTitle !== null && (
+        <PageTitle title={pageTitle ?? headerProps.title} />
+      )}
       {isHeaderFixed && (
         <View
           style={[

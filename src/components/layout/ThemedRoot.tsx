@@ -12,19 +12,8 @@ import { DARK_THEME, LIGHT_THEME } from '../../theme/themes';
 import { useAppearance } from '../../theme/useAppearance';
 import type { IconName } from '../ui/Icon';
 
-/** The Material icon names that Paper and its date pickers request. */
-const PAPER_ICONS: Record<string, IconName> = {
-  close: 'xmark',
-  'menu-down': 'caret-down',
-  'menu-up': 'caret-up',
-  'pencil-outline': 'pen',
-  'calendar-blank': 'calendar',
-  'keyboard-outline': 'keyboard',
-  'clock-outline': 'clock',
-};
-
-/** Material glyphs fill about two thirds of their box; FontAwesome's fill all of it. */
-const MATERIAL_GLYPH_RATIO = 2 / 3;
+/** The Material names of Paper's own icons, where FontAwesome's differ. */
+const PAPER_ICONS: Record<string, IconName> = { close: 'xmark' };
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => (
@@ -32,7 +21,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
       aria-hidden
       iconStyle="solid"
       name={PAPER_ICONS[name] ?? (name as IconName)}
-      size={size * MATERIAL_GLYPH_RATIO}
+      size={size}
       color={color}
     />
   ),

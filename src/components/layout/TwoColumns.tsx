@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Column } from './Column';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme/metrics';
+import { Column } from './Column';
+import { PlacementContext } from './PlacementContext';
 
 interface Props {
   left: ReactNode;
@@ -11,9 +12,10 @@ interface Props {
   ratio?: number;
 }
 
-/** Side by side on a wide screen; `left` above `right` on a phone. */
+/** Side by side on a wide screen; `left` above `right` on a phone or in a pane. */
 export function TwoColumns({ left, right, ratio = 1 }: Props): ReactNode {
-  const isWide = useIsWide();
+  const placement = use(PlacementContext);
+  const isWide = useIsWide() && placement !== 'pane';
   const gap = isWide ? 'xl' : 'md';
   return (
     <View style={[isWide && styles.wide, { gap: SPACE[gap] }]}>

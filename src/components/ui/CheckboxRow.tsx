@@ -9,6 +9,8 @@ interface Props {
   label: string;
   caption?: string;
   captionColor?: ColorName;
+  /** Truncates the caption, so that the row keeps its height. */
+  captionLines?: number;
   value: boolean;
   onChange: (value: boolean) => void;
   onLongPress?: () => void;
@@ -20,6 +22,7 @@ export function CheckboxRow({
   label,
   caption,
   captionColor,
+  captionLines,
   value,
   onChange,
   ...frameProps
@@ -38,7 +41,11 @@ export function CheckboxRow({
       <View style={styles.text}>
         <Text variant="title">{label}</Text>
         {caption ? (
-          <Text variant="caption" color={captionColor}>
+          <Text
+            variant="caption"
+            color={captionColor}
+            numberOfLines={captionLines}
+          >
             {caption}
           </Text>
         ) : null}

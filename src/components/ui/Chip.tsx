@@ -71,7 +71,9 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
+    minWidth: 48,
     minHeight: SIZE.touch - 2 * SPACE.xs,
     paddingHorizontal: 14,
     borderWidth: 1,

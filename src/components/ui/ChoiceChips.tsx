@@ -3,7 +3,7 @@ import { Chip, type ChipOption } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { Field, type FieldProps } from './Field';
 
-export interface ChoiceChipsProps<Value> extends FieldProps {
+interface Props<Value> extends FieldProps {
   options: readonly ChipOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -14,7 +14,7 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   ...fieldProps
-}: ChoiceChipsProps<Value>): ReactNode {
+}: Props<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
       <ChipGroup role="radiogroup" aria-label={fieldProps.label}>

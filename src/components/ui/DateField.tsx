@@ -1,8 +1,9 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { Calendar } from './Calendar';
 import { PickerField, type PickerFieldProps } from './PickerField';
-import { DayPicker, usePreloadPickers } from './pickers';
+import { Popover } from './Popover';
 
 interface Props extends PickerFieldProps {
   /** YYYY-MM-DD */
@@ -19,8 +20,6 @@ export function DateField({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-  usePreloadPickers();
   return (
     <PickerField
       icon="calendar-day"
@@ -31,23 +30,18 @@ export function DateField({
           ? `${formatDate(value, 'shortWeekday')} ${formatDate(value)}`
           : undefined
       }
-      isOpen={isOpen}
-      onOpen={() => setIsOpen(true)}
-    >
-      {isOpen && (
-        <Suspense>
-          <DayPicker
-            label={fieldProps.label}
-            value={value}
+      renderPicker={popoverProps => (
+        <Popover {...popoverProps}>
+          <Calendar
+            selection={value ? { from: value, to: value } : null}
             minDate={minDate}
-            onDismiss={() => setIsOpen(false)}
-            onConfirm={date => {
-              setIsOpen(false);
+            onSelect={date => {
+              popoverProps.onClose();
               onChange(date);
             }}
           />
-        </Suspense>
+        </Popover>
       )}
-    </PickerField>
+    />
   );
 }

@@ -1,9 +1,10 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import type { DateRange } from '../../types/DateRange';
 import { PickerField, type PickerFieldProps } from './PickerField';
-import { RangePicker, usePreloadPickers } from './pickers';
+import { Popover } from './Popover';
+import { RangeCalendar } from './RangeCalendar';
 
 interface Props extends PickerFieldProps {
   value: DateRange | null | undefined;
@@ -17,30 +18,23 @@ export function DateRangeField({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-  usePreloadPickers();
   return (
     <PickerField
       icon="calendar-days"
       placeholder={t('picker.range')}
       {...fieldProps}
       valueText={value ? formatDateRange(value.from, value.to) : undefined}
-      isOpen={isOpen}
-      onOpen={() => setIsOpen(true)}
-    >
-      {isOpen && (
-        <Suspense>
-          <RangePicker
-            label={fieldProps.label}
+      renderPicker={popoverProps => (
+        <Popover {...popoverProps}>
+          <RangeCalendar
             value={value}
-            onDismiss={() => setIsOpen(false)}
-            onConfirm={range => {
-              setIsOpen(false);
+            onChange={range => {
+              popoverProps.onClose();
               onChange(range);
             }}
           />
-        </Suspense>
+        </Popover>
       )}
-    </PickerField>
+    />
   );
 }

@@ -1,11 +1,11 @@
 import { deburr } from 'es-toolkit';
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Icon, type IconName } from './Icon';
-import { Popover } from './Popover';
+import { Popover, type PopoverProps } from './Popover';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,14 +19,11 @@ export interface MenuOption<Value> {
   icon?: IconName;
 }
 
-interface Props<Value> {
-  title: string;
-  anchorRef: RefObject<View | null>;
+interface Props<Value> extends PopoverProps {
   options: readonly MenuOption<Value>[];
   /** Makes the options radio buttons. Omit it for a menu of actions. */
   selection?: { value: Value | null | undefined };
   onSelect: (value: Value) => void;
-  onClose: () => void;
 }
 
 function foldText(text: string): string {

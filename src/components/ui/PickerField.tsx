@@ -1,11 +1,12 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import type { PopoverProps } from './Popover';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,11 +22,7 @@ export interface PickerFieldProps extends FieldProps {
 
 interface Props extends PickerFieldProps {
   valueText: string | undefined;
-  isOpen: boolean;
-  onOpen: () => void;
-  anchorRef?: Ref<View>;
-  /** The menu or picker that the pill opens. */
-  children: ReactNode;
+  renderPicker: (popoverProps: PopoverProps) => ReactNode;
 }
 
 export function PickerField({
@@ -34,15 +31,14 @@ export function PickerField({
   icon,
   compact,
   disabled,
-  isOpen,
-  onOpen,
   onClear,
-  anchorRef,
-  children,
+  renderPicker,
   ...fieldProps
 }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const anchorRef = useRef<View>(null);
+  const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
   const text = valueText ?? placeholder ?? t('picker.choose');
   const isClearable = onClear !== undefined && valueText !== undefined;
@@ -53,7 +49,10 @@ export function PickerField({
           aria-label={`${label}: ${text}`}
           aria-expanded={isOpen}
           disabled={disabled}
-          onPress={onOpen}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsOpen(true);
+          }}
           style={[
             styles.pill,
             compact && styles.compact,
@@ -86,7 +85,12 @@ export function PickerField({
             />
           </View>
         )}
-        {children}
+        {isOpen &&
+          renderPicker({
+            title: label,
+            anchorRef,
+            onClose: () => setIsOpen(false),
+          })}
       </View>
     </Field>
   );

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import {
   useLayoutEffect,
   useState,
@@ -19,14 +20,14 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const MIN_WIDTH = 280;
+const MIN_WIDTH = 340;
+const MAX_WIDTH = 420;
 const MAX_HEIGHT = 440;
 
-interface Props {
+export interface PopoverProps {
   title: string;
   anchorRef: RefObject<View | null>;
   onClose: () => void;
-  children: ReactNode;
 }
 
 /** A panel beside its anchor on a wide screen, and a bottom sheet on a phone. */
@@ -35,7 +36,7 @@ export function Popover({
   anchorRef,
   onClose,
   children,
-}: Props): ReactNode {
+}: PopoverProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isWide = useIsWide();
@@ -45,7 +46,7 @@ export function Popover({
 
   useLayoutEffect(() => {
     anchorRef.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
-      const width = Math.max(anchorWidth, MIN_WIDTH);
+      const width = clamp(anchorWidth, MIN_WIDTH, MAX_WIDTH);
       const spaceBelow = viewport.height - y - anchorHeight;
       const opensDown = spaceBelow >= Math.min(y, MAX_HEIGHT);
       setPosition({

@@ -7,11 +7,14 @@ import { Touchable } from './Touchable';
 interface Props extends Partial<ComponentProps<typeof Touchable>> {
   /** Controls at the right end. They are siblings of the row's own target. */
   actions?: ReactNode;
+  /** Marks the row whose detail is open beside the list. */
+  selected?: boolean;
 }
 
 /** The filled, rounded ground of a row, pressable if it has `onPress`. */
 export function RowFrame({
   actions,
+  selected,
   onPress,
   style,
   children,
@@ -25,7 +28,12 @@ export function RowFrame({
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface }, style]}>
       {onPress ? (
-        <Touchable {...touchableProps} onPress={onPress} style={contentStyle}>
+        <Touchable
+          {...touchableProps}
+          aria-current={selected}
+          onPress={onPress}
+          style={contentStyle}
+        >
           {children}
         </Touchable>
       ) : (
@@ -34,6 +42,15 @@ export function RowFrame({
         </View>
       )}
       {actions && <View style={styles.actions}>{actions}</View>}
+      {selected && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.selection,
+            { borderColor: colors.accent },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -51,6 +68,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.row,
     outlineOffset: -2,
+  },
+  selection: {
+    borderWidth: 1.5,
+    borderRadius: RADIUS.row,
+    pointerEvents: 'none',
   },
   beforeActions: { paddingRight: SPACE.xs },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '60%' },

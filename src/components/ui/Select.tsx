@@ -1,9 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
-import type { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { Menu, type MenuOption } from './Menu';
 import { PickerField, type PickerFieldProps } from './PickerField';
 
-export interface SelectProps<Value> extends PickerFieldProps {
+interface Props<Value> extends PickerFieldProps {
   options: readonly MenuOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -14,29 +13,21 @@ export function Select<Value>({
   value,
   onChange,
   ...fieldProps
-}: SelectProps<Value>): ReactNode {
-  const anchorRef = useRef<View>(null);
-  const [isOpen, setIsOpen] = useState(false);
+}: Props<Value>): ReactNode {
   const selectedOption = options.find(option => option.value === value);
   return (
     <PickerField
       icon={selectedOption?.icon}
       {...fieldProps}
-      anchorRef={anchorRef}
       valueText={selectedOption?.label}
-      isOpen={isOpen}
-      onOpen={() => setIsOpen(true)}
-    >
-      {isOpen && (
+      renderPicker={popoverProps => (
         <Menu
-          title={fieldProps.label}
-          anchorRef={anchorRef}
+          {...popoverProps}
           options={options}
           selection={{ value }}
           onSelect={onChange}
-          onClose={() => setIsOpen(false)}
         />
       )}
-    </PickerField>
+    />
   );
 }

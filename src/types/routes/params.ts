@@ -8,7 +8,7 @@ import type { AccountStackParams } from './accounts';
 import type { CleanerStackParams, CleanerTabParams } from './cleaner';
 import type { OfficeStackParams, OfficeTabParams } from './office';
 import type { PlanningStackParams, PlanningTabParams } from './planning';
-import type { PortalTabParams } from './portal';
+import type { PortalStackParams, PortalTabParams } from './portal';
 import type { RecordStackParams, RecordTabParams } from './records';
 
 export type TabParams = CleanerTabParams &
@@ -21,6 +21,7 @@ export type StackParams = AccountStackParams &
   CleanerStackParams &
   OfficeStackParams &
   PlanningStackParams &
+  PortalStackParams &
   RecordStackParams & {
     Tabs: NavigatorScreenParams<TabParams> | undefined;
     Report: { jobId: string };

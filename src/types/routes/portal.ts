@@ -1,10 +1,13 @@
-type SiteFilter = { site?: string };
-
 /** Filters are part of the URL, so any string may arrive. */
+type Filters<Name extends string> = Partial<Record<Name, string>> | undefined;
+
 export type PortalTabParams = {
-  Live: (SiteFilter & { kind?: string; view?: string }) | undefined;
-  PortalJobs:
-    (SiteFilter & { status?: string; from?: string; to?: string }) | undefined;
-  PortalIrregularities: (SiteFilter & { status?: string }) | undefined;
+  Live: Filters<'site' | 'kind'>;
+  PortalJobs: Filters<'site' | 'status' | 'from' | 'to' | 'job'>;
+  PortalIrregularities: Filters<'site' | 'status'>;
   PortalSites: undefined;
+};
+
+export type PortalStackParams = {
+  Feed: Filters<'site' | 'kind'>;
 };

@@ -1,0 +1,102 @@
+import type { SiteOverview } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { Column } from '../layout/Column';
+import { Avatar } from '../ui/Avatar';
+import { BarRow } from '../ui/BarRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { CardHeader } from '../ui/CardHeader';
+import { AREA_ICONS } from '../ui/domainIcons';
+import { Icon } from '../ui/Icon';
+import { RowFrame } from '../ui/RowFrame';
+import { Text } from '../ui/Text';
+
+interface Props {
+  site: SiteOverview;
+  onOpenJob: (jobId: string) => void;
+  onOpenProof: () => void;
+}
+
+export function SiteOverviewCard({
+  site,
+  onOpenJob,
+  onOpenProof,
+}: Props): ReactNode {
+  const { t } = useTranslation('portal');
+  const format = useFormat();
+  const { nextVisit, runningJobId } = site;
+  return (
+    <Card aria-label={site.name} style={styles.grow}>
+      <CardHeader
+        leading={<Avatar icon="building" />}
+        title={site.name}
+        caption={site.address}
+        headingLevel={2}
+      />
+      <Column gap="sm">
+        {runningJobId && (
+          <BarRow
+            title={t('sites.cleaningNow')}
+            color="info"
+            icon="broom"
+            onPress={() => onOpenJob(runningJobId)}
+          />
+        )}
+        <BarRow
+          title={t('job.nextVisit')}
+          caption={
+            nextVisit
+              ? format.formatPlannedStart(nextVisit)
+              : t(site.archived ? 'sites.archived' : 'job.notPlanned')
+          }
+          color="inkMuted"
+          onPress={nextVisit ? () => onOpenJob(nextVisit.jobId) : undefined}
+        />
+      </Column>
+      <Column gap="sm" style={styles.grow}>
+        {site.areas.length > 0 && (
+          <Text variant="caption" headingLevel={3}>
+            {t('sites.lastCleaned')}
+          </Text>
+        )}
+        {site.areas.map(({ id, name, type, lastCleanedAt, lastJobId }) => (
+          <RowFrame
+            key={id}
+            onPress={lastJobId ? () => onOpenJob(lastJobId) : undefined}
+          >
+            <Icon
+              name={AREA_ICONS[type]}
+              size={14}
+              color={lastCleanedAt ? 'accent' : 'inkMuted'}
+            />
+            <Text variant="label" numberOfLines={2} style={styles.areaName}>
+              {name}
+            </Text>
+            <Text variant="caption" align="right" style={styles.time}>
+              {lastCleanedAt
+                ? format.formatDateTime(lastCleanedAt)
+                : t('sites.neverCleaned')}
+            </Text>
+          </RowFrame>
+        ))}
+      </Column>
+      <Button
+        compact
+        variant="outline"
+        icon="download"
+        label={t('proof.open')}
+        aria-label={t('proof.openForSite', { site: site.name })}
+        onPress={onOpenProof}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  areaName: { flex: 1 },
+  time: { maxWidth: '38%' },
+});

@@ -1,0 +1,75 @@
+import { getEarliestOpenDate, type LiveOverview } from '@spruceline/contract';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { ApiClient } from '../../api/ApiClient';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../i18n/useFormat';
+import { refreshQueries, updateQueryData } from '../../sync/cache/queryUpdates';
+import { useApi } from '../core/useApi';
+import { useFeedEvents } from '../core/useFeedEvents';
+import { applyEventsToOverview, isOverviewOutdated } from './liveOverview';
+
+const OVERVIEW_KEY = ['portal', 'live'];
+
+export type SiteOption = LiveOverview['sites'][number];
+
+function getOverviewOptions(
+  api: ApiClient,
+  siteId?: string,
+): UseQueryOptions<LiveOverview> {
+  return {
+    queryKey: [...OVERVIEW_KEY, siteId ?? null],
+    queryFn: () => api.get<LiveOverview>('/overview/live', { siteId }),
+  };
+}
+
+/** The Live page's data. A tick is applied in place; any other event refetches. */
+export function useLiveOverview(
+  siteId: string | undefined,
+): UseQueryResult<LiveOverview> {
+  const queryClient = useQueryClient();
+  const { today, zoneOffsets } = useFormat();
+
+  // No event marks midnight, or the hour at which a visit counts as missed.
+  const period = `${today}/${getEarliestOpenDate(useNow(), zoneOffsets)}`;
+  const fetchedPeriodRef = useRef(period);
+  useEffect(() => {
+    if (fetchedPeriodRef.current !== period) {
+      fetchedPeriodRef.current = period;
+      void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
+    }
+  }, [queryClient, period]);
+
+  useFeedEvents(events => {
+    for (const query of queryClient
+      .getQueryCache()
+      .findAll({ queryKey: OVERVIEW_KEY })) {
+      updateQueryData<LiveOverview>(queryClient, query.queryKey, overview =>
+        applyEventsToOverview(overview, events),
+      );
+      const overview = queryClient.getQueryData<LiveOverview>(query.queryKey);
+      if (events.some(event => isOverviewOutdated(overview, event))) {
+        void refreshQueries([query]);
+      }
+    }
+  });
+
+  return useQuery({
+    ...getOverviewOptions(useApi(), siteId),
+    placeholderData: previousOverview => previousOverview,
+  });
+}
+
+export function useSiteOptions(): SiteOption[] {
+  return (
+    useQuery({
+      ...getOverviewOptions(useApi()),
+      select: overview => overview.sites,
+    }).data ?? []
+  );
+}

@@ -1,0 +1,28 @@
+import { xor } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+import { buildFeedRows } from '../../components/feed/feedRows';
+import { useFormat } from '../../i18n/useFormat';
+import type { ActivityEvent, FeedRow } from '../../types/FeedRow';
+
+interface FeedRows {
+  rows: FeedRow[];
+  toggleArea: (key: string) => void;
+}
+
+export function useFeedRows(
+  events: readonly ActivityEvent[],
+  lastVisitSeq: number | null,
+): FeedRows {
+  const { toDate } = useFormat();
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  return {
+    rows: useMemo(
+      () => buildFeedRows(events, { toDate, expandedKeys, lastVisitSeq }),
+      [events, toDate, expandedKeys, lastVisitSeq],
+    ),
+    toggleArea: useCallback(
+      key => setExpandedKeys(keys => xor(keys, [key])),
+      [],
+    ),
+  };
+}

@@ -1,0 +1,25 @@
+import type { LiveOverview } from '@spruceline/contract';
+import { useTranslation } from 'react-i18next';
+import { selectHeadline } from '../../data/portal/headline';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../i18n/useFormat';
+
+export function useHeadline(overview: LiveOverview | undefined): string {
+  const { t } = useTranslation(['portal', 'common']);
+  const format = useFormat();
+  const now = useNow();
+  if (!overview) {
+    return t('common:tabs.Live');
+  }
+  const headline = selectHeadline(overview, now, format.zoneOffsets);
+  if (!headline) {
+    return t('headline.none');
+  }
+  const { kind, job, siteCount = 1 } = headline;
+  return t(`headline.${kind}`, {
+    count: siteCount,
+    site: job.siteName,
+    date: format.formatDate(job.date, kind === 'earlier' ? 'medium' : 'long'),
+    time: job.lastEntryAt && format.formatTimeOn(job.lastEntryAt, format.today),
+  });
+}
