@@ -82,14 +82,14 @@ export const loginEventSchema = z.object({
 });
 export type LoginEvent = z.infer<typeof loginEventSchema>;
 
-/** A worker's totals over the jobs dated within a range. */
+/** A worker's totals over their jobs that are dated within a range. */
 export const userActivitySchema = z.object({
   /** Completed jobs to which the worker was assigned. */
   jobCount: z.number(),
   minutes: z.number(),
   taskCount: z.number(),
   irregularityCount: z.number(),
-  /** Days with a completed job, in ascending order. */
+  /** Days with a job, in ascending order. */
   days: z.array(z.object({ date: dateSchema, minutes: z.number() })),
 });
 export type UserActivity = z.infer<typeof userActivitySchema>;

@@ -114,6 +114,8 @@ export class Accounts1799400000002 extends ForwardMigration {
     );
     ${createPolicies('applied_writes', { select: IS_OWN_ROW, insert: IS_OWN_ROW })}
 
+    CREATE FUNCTION session_lifetime() RETURNS interval LANGUAGE sql IMMUTABLE RETURN interval '30 days';
+
     -- SECURITY DEFINER because it runs before an actor is known.
     CREATE FUNCTION authenticate_session(hash text) RETURNS TABLE (
       session_id uuid, user_id uuid, role text, name text, language text, company_id uuid,
@@ -128,7 +130,7 @@ export class Accounts1799400000002 extends ForwardMigration {
       INTO session_id, user_id, role, name, language, company_id, customer_id,
            customer_active, time_zone, subscription_until, previous_use
       FROM sessions s JOIN users u ON u.id = s.user_id JOIN companies c ON c.id = u.company_id
-      WHERE s.token_hash = hash AND u.active AND s.last_used_at > now() - interval '30 days';
+      WHERE s.token_hash = hash AND u.active AND s.last_used_at > now() - session_lifetime();
       IF NOT FOUND THEN
         RETURN;
       END IF;

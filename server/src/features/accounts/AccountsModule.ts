@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { JobsModule } from '../jobs/JobsModule';
 import { MailModule } from '../mail/MailModule';
 import { SubscriptionModule } from '../subscription/SubscriptionModule';
 import { AuthController } from './auth/AuthController';
@@ -18,7 +19,7 @@ import { UsersController } from './users/UsersController';
 import { UsersService } from './users/UsersService';
 
 @Module({
-  imports: [MailModule, SubscriptionModule],
+  imports: [JobsModule, MailModule, SubscriptionModule],
   controllers: [
     AuthController,
     CompaniesController,

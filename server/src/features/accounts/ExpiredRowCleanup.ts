@@ -6,7 +6,7 @@ import { WorkQueue } from '../../db/WorkQueue';
 const DAILY_CRON = '17 3 * * *';
 
 const DELETE_STATEMENTS = [
-  `DELETE FROM sessions WHERE last_used_at < now() - interval '30 days'`,
+  'DELETE FROM sessions WHERE last_used_at < now() - session_lifetime()',
   'DELETE FROM sign_in_codes WHERE expires_at < now()',
   'DELETE FROM rate_limits WHERE expire < extract(epoch FROM now()) * 1000',
 ];

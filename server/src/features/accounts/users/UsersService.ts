@@ -16,6 +16,7 @@ import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { decodeCursor, toPage } from '../../../http/pagination';
 import { ProblemError, requireFound } from '../../../http/ProblemError';
+import { JobCascades } from '../../jobs/planning/JobCascades';
 import { UserEntity } from '../entities';
 import { AccountMails } from '../mails/AccountMails';
 import { revokeAccess } from '../revokeAccess';
@@ -32,11 +33,16 @@ const sortKeySchema = z.strictObject({ name: nameSchema, id: idSchema });
 /** A change to one of these ends the user's sessions. */
 const ACCESS_FIELDS = ['active', 'role', 'customerId', 'email'] as const;
 
+function isActiveWorker({ active, role }: User): boolean {
+  return active && role !== 'customer';
+}
+
 @Injectable()
 export class UsersService {
   constructor(
     private readonly database: Database,
     private readonly mails: AccountMails,
+    private readonly jobCascades: JobCascades,
   ) {}
 
   async listUsers(
@@ -147,6 +153,9 @@ export class UsersService {
       await assertActiveAdminExists(transaction, actor.companyId);
       await revokeAccess(transaction, id);
       await ensureContact(transaction, user);
+    }
+    if (isActiveWorker(previous) && !isActiveWorker(user)) {
+      await this.jobCascades.removeWorker(transaction, actor, id);
     }
   }
 }

@@ -1,0 +1,33 @@
+import type { User } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../layout/Row';
+import { Badge } from '../ui/Badge';
+import { SyncBadge } from '../ui/SyncBadge';
+
+export interface WorkerBadgesProps {
+  worker: User;
+  syncState?: 'synced' | 'pending' | 'failed';
+}
+
+export function WorkerBadges({
+  worker,
+  syncState = 'synced',
+}: WorkerBadgesProps): ReactNode {
+  const { t } = useTranslation('workers');
+  const isInvited = worker.active && worker.lastLoginAt === null;
+  if (worker.active && !isInvited && syncState === 'synced') {
+    return null;
+  }
+  return (
+    <Row wrap>
+      {!worker.active && (
+        <Badge icon="ban" color="inkMuted" label={t('status.deactivated')} />
+      )}
+      {isInvited && (
+        <Badge icon="hourglass-half" color="info" label={t('status.invited')} />
+      )}
+      <SyncBadge state={syncState} />
+    </Row>
+  );
+}

@@ -1,0 +1,12 @@
+import type { LoginEvent } from '@spruceline/contract';
+import { usePagedQuery, type PagedList } from '../core/usePagedQuery';
+
+export function useLoginEvents(
+  userId: string | undefined,
+): PagedList<LoginEvent> {
+  return usePagedQuery({
+    queryKey: ['loginEvents', { userId }],
+    path: '/login-events',
+    params: { userId },
+  });
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonHeader } from '../../components/account/PersonHeader';
+import { PositionPrivacyCard } from '../../components/account/PositionPrivacyCard';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { TwoColumns } from '../../components/layout/TwoColumns';
+import { useProfile } from '../../data/account/useProfile';
+import { useIsWide } from '../../hooks/useIsWide';
+import { joinParts } from '../../i18n/joinParts';
+import { AppearanceCard } from './AppearanceCard';
+import { CompanySettingsCard } from './CompanySettingsCard';
+import { ProfileCard } from './ProfileCard';
+import { SignOutButton } from './SignOutButton';
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const { user } = useProfile();
+  const isWide = useIsWide();
+  return (
+    <Screen title={t('title')}>
+      <Column gap={isWide ? 'xl' : 'md'}>
+        <PersonHeader
+          name={user.name}
+          caption={joinParts(t(`common:role.${user.role}`), user.email)}
+          action={
+            isWide && (
+              <Row>
+                <SignOutButton compact everywhere />
+                <SignOutButton compact />
+              </Row>
+            )
+          }
+        />
+        <TwoColumns
+          left={
+            <>
+              <ProfileCard />
+              {user.role === 'admin' && <CompanySettingsCard />}
+            </>
+          }
+          right={
+            <>
+              <AppearanceCard />
+              {user.role === 'cleaner' && <PositionPrivacyCard />}
+            </>
+          }
+        />
+        {!isWide && (
+          <Column gap="xs">
+            <SignOutButton />
+            <SignOutButton compact everywhere />
+          </Column>
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { updateCompanySchema, type Company } from '@spruceline/contract';
+import { pickBy } from 'es-toolkit';
+import { useFormik } from 'formik';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsForm } from '../../components/account/SettingsForm';
+import { bindField, bindTextField } from '../../components/form/bindField';
+import { useValidator } from '../../components/form/useValidator';
+import { Select } from '../../components/ui/Select';
+import { TextField } from '../../components/ui/TextField';
+import { useTimeZones } from '../../data/account/useAccountRequests';
+import { useProfile } from '../../data/account/useProfile';
+import { useSaveAction } from '../jobRun/useSaveAction';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import type { StackScreenProps } from '../../types/routes/params';
+import { formatTimeZone } from './formatTimeZone';
+
+export function CompanyEditScreen({
+  navigation,
+}: StackScreenProps<'CompanyEdit'>): ReactNode {
+  const { t } = useTranslation('account');
+  const { company, updateCompany } = useProfile();
+  const { data, error } = useTimeZones();
+  const getErrorMessage = useErrorMessage();
+  const save = useSaveAction();
+  const [initialValues] = useState({
+    name: company.name,
+    timeZone: company.timeZone,
+  });
+  const form = useFormik<Pick<Company, 'name' | 'timeZone'>>({
+    initialValues,
+    validate: useValidator(updateCompanySchema),
+    onSubmit: (values, { setSubmitting }) => {
+      const changes = pickBy(
+        updateCompanySchema.parse(values),
+        (value, name) => value !== initialValues[name],
+      );
+      return save(() => updateCompany(changes))
+        ? navigation.goBack()
+        : setSubmitting(false);
+    },
+  });
+  const timeZones = data?.timeZones ?? [company.timeZone];
+  return (
+    <SettingsForm form={form} title={t('company.title')}>
+      <TextField
+        icon="building"
+        label={t('company.name')}
+        hint={t('company.nameHint')}
+        autoCapitalize="words"
+        {...bindTextField(form, 'name')}
+      />
+      <Select
+        icon="globe"
+        label={t('company.timeZone')}
+        hint={
+          error && !data ? getErrorMessage(error) : t('company.timeZoneHint')
+        }
+        options={timeZones.map(value => ({
+          value,
+          label: formatTimeZone(value),
+        }))}
+        {...bindField(form, 'timeZone')}
+      />
+    </SettingsForm>
+  );
+}
