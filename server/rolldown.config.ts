@@ -17,6 +17,10 @@ export default defineConfig({
     main: resolve(serverDirectory, 'src/main.ts'),
     operator: resolve(serverDirectory, 'src/operator/main.ts'),
     // Worker threads load their script from `Adapters.workerDirectory`.
+    importWorker: resolve(
+      serverDirectory,
+      'src/features/customers/import/importWorker.ts',
+    ),
   },
   platform: 'node',
   tsconfig: resolve(serverDirectory, 'tsconfig.json'),

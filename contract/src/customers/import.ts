@@ -78,6 +78,8 @@ const importProblemSchema = z.object({
     'rounded_number',
     'too_long',
     'extra_cells',
+    'summary_row',
+    'other_sheet',
   ]),
   field: importFieldSchema.nullable(),
   value: z.string(),

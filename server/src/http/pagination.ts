@@ -2,6 +2,10 @@ import type { Page } from '@spruceline/contract';
 import type * as z from 'zod';
 import { ProblemError } from './ProblemError';
 
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** Returns the sort key that `cursor` encodes, or undefined for the first page. */
 export function decodeCursor<SortKey>(
   cursor: string | undefined,
@@ -29,10 +33,6 @@ export function toPage<Row>(
   return {
     items: rows.slice(0, limit),
     nextCursor:
-      lastRow === undefined
-        ? null
-        : Buffer.from(JSON.stringify(getSortKey(lastRow))).toString(
-            'base64url',
-          ),
+      lastRow === undefined ? null : encodeCursor(getSortKey(lastRow)),
   };
 }

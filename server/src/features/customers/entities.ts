@@ -46,9 +46,17 @@ export class AreaEntity extends CompanyRecord {
   @Column('boolean') archived!: boolean;
 }
 
+@Entity('task_templates')
+export class TaskTemplateEntity extends CompanyRecord {
+  @Column('text') name!: string;
+  @Column('text') areaType!: AreaType;
+  @Column('text', { array: true }) tasks!: string[];
+}
+
 export const CUSTOMER_ENTITIES = [
   CustomerEntity,
   ContactEntity,
   SiteEntity,
   AreaEntity,
+  TaskTemplateEntity,
 ];
