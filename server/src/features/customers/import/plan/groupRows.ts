@@ -153,12 +153,12 @@ export function groupRows(
       problems.push(createRowProblem(row.rowNumber, row.name, fault));
     }
   };
-  const [knownNumberRows, otherRows] = partition(rows, row =>
-    index.hasNumber(row.number),
-  );
-  const [newNumberRows, remainingRows] = partition(
-    otherRows,
+  const [completeRows, remainingRows] = partition(
+    rows,
     row => row.number !== '' && row.name !== '',
+  );
+  const [knownNumberRows, newNumberRows] = partition(completeRows, row =>
+    index.hasNumber(row.number),
   );
   knownNumberRows.forEach(assignRow);
   index.indexNames();
