@@ -19,6 +19,8 @@ export function openSocket(serverUrl: string, accessToken?: string) {
   const socket = new Socket(`${serverUrl.replace(/^http/, 'ws')}/socket`, {
     authToken: accessToken,
     transport: WebSocket,
+    // Only the server closes a socket during a test.
+    heartbeatIntervalMs: 600_000,
   });
   socket.connect();
   onTestFinished(() => socket.disconnect());
