@@ -21,6 +21,10 @@ export default defineConfig({
       serverDirectory,
       'src/features/customers/import/importWorker.ts',
     ),
+    pdfWorker: resolve(
+      serverDirectory,
+      'src/features/proofs/pdf/pdfWorker.tsx',
+    ),
   },
   platform: 'node',
   tsconfig: resolve(serverDirectory, 'tsconfig.json'),

@@ -1,7 +1,11 @@
 import type { FeedEvent } from '@spruceline/contract';
 import { expect, test } from 'vitest';
 import { createTestCompany } from '../support/companyFixture';
-import { createCompletedJob, planJob, requireSuccess } from '../support/jobFixture';
+import {
+  createCompletedJob,
+  planJob,
+  requireSuccess,
+} from '../support/jobFixture';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -11,7 +15,9 @@ await createCompletedJob(company);
 await planJob(company, { customer: company.customerY });
 
 async function getPage(query: string) {
-  const { items, nextCursor } = await requireSuccess(company.admin.get(`/feed?${query}`));
+  const { items, nextCursor } = await requireSuccess(
+    company.admin.get(`/feed?${query}`),
+  );
   return { seqs: items.map((event: FeedEvent) => event.seq), nextCursor };
 }
 
@@ -27,7 +33,9 @@ test.each([
 });
 
 test('`siteId` selects the events of one site', async () => {
-  expect((await getPage(`siteId=${company.customerY.site.id}`)).seqs).toEqual([5]);
+  expect((await getPage(`siteId=${company.customerY.site.id}`)).seqs).toEqual([
+    5,
+  ]);
 });
 
 test.each([
@@ -36,7 +44,10 @@ test.each([
 ])('the cursor of ?%s continues in the same direction', async (query, seqs) => {
   const { nextCursor } = await getPage(query);
 
-  expect(await getPage(`cursor=${nextCursor}`)).toEqual({ seqs, nextCursor: null });
+  expect(await getPage(`cursor=${nextCursor}`)).toEqual({
+    seqs,
+    nextCursor: null,
+  });
 });
 
 test.each([

@@ -16,7 +16,11 @@ const server = await startTestServer();
 
 function addSite(company: TestCompany, name: string) {
   return requireSuccess(
-    company.admin.post('/sites', { customerId: company.customerX.id, name, address: '' }),
+    company.admin.post('/sites', {
+      customerId: company.customerX.id,
+      name,
+      address: '',
+    }),
   );
 }
 
@@ -28,14 +32,18 @@ describe('GET /overview/live', () => {
 
   test('sorts jobs into running, pending and completed', async () => {
     const company = await createTestCompany(server);
-    const laterJob = await planJob(company, { date: addDays(company.today, 3) });
+    const laterJob = await planJob(company, {
+      date: addDays(company.today, 3),
+    });
     const nextJob = await planJob(company, { date: addDays(company.today, 1) });
     const runningJob = await createStartedJob(company);
     const completedJob = await createCompletedJob(company);
 
     expect(await getOverview(company)).toMatchObject({
       customerName: 'Alder & Finch',
-      running: [{ id: runningJob.id, tasks: { length: 4 }, workers: [{ name: 'Ana' }] }],
+      running: [
+        { id: runningJob.id, tasks: { length: 4 }, workers: [{ name: 'Ana' }] },
+      ],
       pending: [{ id: nextJob.id }, { id: laterJob.id }],
       completed: [{ id: completedJob.id }],
       lastMissed: null,
@@ -44,7 +52,9 @@ describe('GET /overview/live', () => {
 
   test("omits another customer's jobs and sites", async () => {
     const company = await createTestCompany(server);
-    const job = await createStartedJob(company, { customer: company.customerY });
+    const job = await createStartedJob(company, {
+      customer: company.customerY,
+    });
     await reportIrregularity(company.cleanerA, job);
 
     expect(await getOverview(company, `?siteId=${job.siteId}`)).toMatchObject({
@@ -86,7 +96,10 @@ describe('GET /overview/live', () => {
     const company = await createTestCompany(server);
     const job = await planJob(company, { date: addDays(company.today, -2) });
 
-    expect(await getOverview(company)).toMatchObject({ pending: [], lastMissed: { id: job.id } });
+    expect(await getOverview(company)).toMatchObject({
+      pending: [],
+      lastMissed: { id: job.id },
+    });
   });
 
   test("`seq` is the customer's latest event", async () => {
@@ -103,15 +116,27 @@ describe('GET /overview/sites', () => {
   test('each area has its own last cleaning', async () => {
     const company = await createTestCompany(server);
     await createCompletedJob(company, { date: addDays(company.today, -3) });
-    const kitchenJob = await createCompletedJob(company, { date: addDays(company.today, -2) });
+    const kitchenJob = await createCompletedJob(company, {
+      date: addDays(company.today, -2),
+    });
     const toiletJob = await createStartedJob(company);
-    const { tasks } = await requireSuccess(tickTask(company.cleanerA, toiletJob, 2));
+    const { tasks } = await requireSuccess(
+      tickTask(company.cleanerA, toiletJob, 2),
+    );
 
     const { body } = await company.customerX.user.get('/overview/sites');
 
     expect(body.items[0].areas).toMatchObject([
-      { name: 'Kitchen', lastJobId: kitchenJob.id, lastCleanedAt: kitchenJob.tasks[0]!.doneAt },
-      { name: 'Toilets', lastJobId: toiletJob.id, lastCleanedAt: tasks[0].doneAt },
+      {
+        name: 'Kitchen',
+        lastJobId: kitchenJob.id,
+        lastCleanedAt: kitchenJob.tasks[0]!.doneAt,
+      },
+      {
+        name: 'Toilets',
+        lastJobId: toiletJob.id,
+        lastCleanedAt: tasks[0].doneAt,
+      },
     ]);
   });
 
@@ -124,7 +149,11 @@ describe('GET /overview/sites', () => {
 
     const { body } = await company.customerX.user.get('/overview/sites');
 
-    expect(body.items[0].nextVisit).toEqual({ jobId: job.id, date, startTime: '06:30' });
+    expect(body.items[0].nextVisit).toEqual({
+      jobId: job.id,
+      date,
+      startTime: '06:30',
+    });
   });
 
   test("pages through the customer's own sites by name", async () => {
@@ -132,10 +161,17 @@ describe('GET /overview/sites', () => {
     const contact = company.customerX.user;
     await addSite(company, 'depot');
 
-    const firstPage = await requireSuccess(contact.get('/overview/sites?limit=1'));
-    const secondPage = await requireSuccess(contact.get(`/overview/sites?limit=1&cursor=${firstPage.nextCursor}`));
+    const firstPage = await requireSuccess(
+      contact.get('/overview/sites?limit=1'),
+    );
+    const secondPage = await requireSuccess(
+      contact.get(`/overview/sites?limit=1&cursor=${firstPage.nextCursor}`),
+    );
 
     expect(firstPage.items).toMatchObject([{ name: 'depot', areas: [] }]);
-    expect(secondPage).toMatchObject({ items: [{ name: 'Harbour House' }], nextCursor: null });
+    expect(secondPage).toMatchObject({
+      items: [{ name: 'Harbour House' }],
+      nextCursor: null,
+    });
   });
 });

@@ -5,8 +5,16 @@ import pg from 'pg';
 
 /** A loopback proxy to PostgreSQL whose connections a test can cut. */
 export async function startDatabaseProxy(databaseUrl: string) {
-  const { host, port, user = '', password, database } = new pg.Client(databaseUrl);
-  const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+  const {
+    host,
+    port,
+    user = '',
+    password,
+    database,
+  } = new pg.Client(databaseUrl);
+  const target = host.startsWith('/')
+    ? { path: `${host}/.s.PGSQL.${port}` }
+    : { host, port };
   const sockets = new Set<Socket>();
   let isAvailable = true;
 

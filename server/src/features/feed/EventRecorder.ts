@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { FeedEvent } from '@spruceline/contract';
+import type { FeedEvent, FeedEventType } from '@spruceline/contract';
 import { groupBy } from 'es-toolkit';
 import type { Transaction } from '../../db/Transaction';
 
@@ -21,10 +21,12 @@ export type Audience = 'job' | 'admins' | 'recipient';
 
 interface EventRow extends EventScope {
   jobId: string;
-  type: string;
+  type: FeedEventType;
   audience: Audience;
   payload: EventPayload;
 }
+
+type EventHandler = (transaction: Transaction, jobId: string) => Promise<void>;
 
 const INSERT_EVENTS = `
   WITH counter AS (
@@ -51,6 +53,15 @@ function getAudience(scope: EventScope, payload: EventPayload): Audience {
 export class EventRecorder {
   private readonly rowsByTransaction = new WeakMap<Transaction, EventRow[]>();
   private readonly commitListeners: ((companyId: string) => void)[] = [];
+  private readonly handlers: {
+    type: FeedEventType;
+    handleEvent: EventHandler;
+  }[] = [];
+
+  /** Runs `handleEvent` inside each transaction that records an event of `type`. */
+  addEventHandler(type: FeedEventType, handleEvent: EventHandler): void {
+    this.handlers.push({ type, handleEvent });
+  }
 
   /** Calls `listener` after each commit that stored events of a company. */
   addCommitListener(listener: (companyId: string) => void): void {
@@ -92,6 +103,11 @@ export class EventRecorder {
     transaction: Transaction,
     rows: EventRow[],
   ): Promise<void> {
+    for (const { type, handleEvent } of this.handlers) {
+      for (const { jobId } of rows.filter(row => row.type === type)) {
+        await handleEvent(transaction, jobId);
+      }
+    }
     const rowsByCompany = groupBy(rows, row => row.companyId);
     for (const [companyId, companyRows] of Object.entries(rowsByCompany)) {
       await transaction.queryPrepared(INSERT_EVENTS, [

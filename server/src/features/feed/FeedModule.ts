@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { OverviewModule } from '../overview/OverviewModule';
-import { EventRecorder } from './EventRecorder';
+import { ProofsModule } from '../proofs/ProofsModule';
+import { EventRecorderModule } from './EventRecorderModule';
 import { FeedController } from './FeedController';
 import { FeedService } from './FeedService';
 import { FanOut } from './socket/FanOut';
@@ -8,9 +9,9 @@ import { FeedConnection } from './socket/FeedConnection';
 import { FeedGateway } from './socket/FeedGateway';
 
 @Module({
-  imports: [OverviewModule],
+  imports: [EventRecorderModule, OverviewModule, ProofsModule],
   controllers: [FeedController],
-  providers: [EventRecorder, FanOut, FeedConnection, FeedGateway, FeedService],
-  exports: [EventRecorder],
+  providers: [FanOut, FeedConnection, FeedGateway, FeedService],
+  exports: [EventRecorderModule],
 })
 export class FeedModule {}

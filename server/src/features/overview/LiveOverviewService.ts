@@ -71,7 +71,10 @@ export class LiveOverviewService {
     const scope = [actor.customerId, siteId];
 
     return this.database.readAs(actor, async transaction => {
-      const [customer] = await transaction.query<CustomerRow>(SELECT_CUSTOMER, scope);
+      const [customer] = await transaction.query<CustomerRow>(
+        SELECT_CUSTOMER,
+        scope,
+      );
       const days = await transaction.query<DayTotals>(SELECT_DAYS, [
         ...scope,
         addDays(today, 1 - CHART_DAY_COUNT),
@@ -84,10 +87,19 @@ export class LiveOverviewService {
         earliestOpenDate,
         addDays(today, -MISSED_VISIT_DAY_COUNT),
       ]);
-      const [runningRows, otherRows] = partition(jobRows, job => job.status === 'in_progress');
+      const [runningRows, otherRows] = partition(
+        jobRows,
+        job => job.status === 'in_progress',
+      );
       const summaries = await loadJobSummaries(transaction, otherRows, actor);
-      const [completed, scheduled] = partition(summaries, job => job.status === 'completed');
-      const [pending, missed] = partition(scheduled, job => job.date >= earliestOpenDate);
+      const [completed, scheduled] = partition(
+        summaries,
+        job => job.status === 'completed',
+      );
+      const [pending, missed] = partition(
+        scheduled,
+        job => job.date >= earliestOpenDate,
+      );
       return {
         ...requireFound(customer),
         running: await loadJobReports(transaction, runningRows, actor),

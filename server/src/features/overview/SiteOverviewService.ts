@@ -57,7 +57,10 @@ type AreaRow = SiteOverview['areas'][number] & { siteId: string };
 export class SiteOverviewService {
   constructor(private readonly database: Database) {}
 
-  listSites(actor: UserActor, { limit, cursor }: PageQuery): Promise<Page<SiteOverview>> {
+  listSites(
+    actor: UserActor,
+    { limit, cursor }: PageQuery,
+  ): Promise<Page<SiteOverview>> {
     const sortKey = decodeCursor(cursor, sortKeySchema);
     return this.database.readAs(actor, async transaction => {
       const siteRows = await transaction.query<SiteRow>(SELECT_SITES, [
@@ -77,7 +80,11 @@ export class SiteOverviewService {
         ...site,
         areas: (areasBySite[site.id] ?? []).map(({ siteId, ...area }) => area),
       }));
-      return toPage(sites, limit, ({ archived, name, id }) => ({ archived, name, id }));
+      return toPage(sites, limit, ({ archived, name, id }) => ({
+        archived,
+        name,
+        id,
+      }));
     });
   }
 }

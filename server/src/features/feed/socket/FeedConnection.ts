@@ -32,7 +32,7 @@ const SELECT_GRANTS = `
     'role', role,
     'customerId', customer_id,
     'expiresAt', 1000 * extract(epoch FROM least(
-      last_used_at + interval '30 days',
+      last_used_at + session_lifetime(),
       CASE WHEN role <> 'admin' THEN coalesce(subscription_until, 'epoch') END
     ))
   ) AS value

@@ -1,0 +1,44 @@
+import { join } from 'node:path';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { MINUTE_MS, toSafeFileName } from '@spruceline/contract';
+import { Piscina } from 'piscina';
+import { Adapters } from '../../adapters/Adapters';
+import { ProblemError } from '../../http/ProblemError';
+import { getProofName, type Proof } from './Proof';
+
+const MAX_PENDING_RENDERS = 50;
+const RETRY_AFTER_SECONDS = 10;
+
+/** Renders on one worker thread, so the event loop keeps serving the feed. */
+@Injectable()
+export class PdfRenderer implements OnApplicationShutdown {
+  private readonly pool: Piscina<Proof, Uint8Array>;
+
+  constructor(adapters: Adapters) {
+    this.pool = new Piscina({
+      filename: join(adapters.workerDirectory, 'pdfWorker.mjs'),
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: 10 * MINUTE_MS,
+    });
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.destroy();
+  }
+
+  async renderFile(
+    proof: Proof,
+  ): Promise<{ filename: string; content: Buffer }> {
+    if (this.pool.queueSize >= MAX_PENDING_RENDERS) {
+      throw new ProblemError('too_many_requests', {
+        detail: `The limit of ${MAX_PENDING_RENDERS} queued PDFs is reached. Retry later.`,
+        retryAfterSeconds: RETRY_AFTER_SECONDS,
+      });
+    }
+    return {
+      filename: toSafeFileName(getProofName(proof), 'pdf'),
+      content: Buffer.from(await this.pool.run(proof)),
+    };
+  }
+}

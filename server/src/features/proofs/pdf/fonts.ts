@@ -1,0 +1,67 @@
+import { createRequire } from 'node:module';
+import { Font } from '@react-pdf/renderer';
+import { cloneDeepWith } from 'es-toolkit';
+
+const WEIGHT_NAMES = { 400: '400Regular', 600: '600SemiBold' };
+
+/** In fallback order: each character takes the first family that has its glyph. */
+const PACKAGE_BY_FAMILY = {
+  Poppins: 'poppins',
+  NotoSans: 'noto-sans',
+  IBMPlexSansArabic: 'ibm-plex-sans-arabic',
+  NotoSansSC: 'noto-sans-sc',
+};
+
+export const FONT_FAMILIES = Object.keys(PACKAGE_BY_FAMILY);
+
+const MAX_UNBROKEN_LENGTH = 24;
+const MISSING_GLYPH_MARK = '□';
+const NON_ASCII_CHARACTER = /[^\n -~]/gu;
+
+const { resolve: resolveFile } = createRequire(import.meta.url);
+
+for (const [family, packageName] of Object.entries(PACKAGE_BY_FAMILY)) {
+  Font.register({
+    family,
+    fonts: Object.entries(WEIGHT_NAMES).map(([weight, weightName]) => ({
+      fontWeight: Number(weight),
+      src: resolveFile(
+        `@expo-google-fonts/${packageName}/${weightName}/${family}_${weightName}.ttf`,
+      ),
+    })),
+  });
+  await Font.load({ fontFamily: family });
+}
+
+// The default hyphenates by English rules. Only a word that may exceed its line is split.
+Font.registerHyphenationCallback(word =>
+  (word.length > MAX_UNBROKEN_LENGTH ? [...word] : [word]).map(string => ({
+    string,
+    hyphen: null,
+  })),
+);
+
+function toPrintableCharacter(character: string): string {
+  const codePoint = character.codePointAt(0) ?? 0;
+  const hasGlyph = FONT_FAMILIES.some(fontFamily =>
+    Font.getFont({ fontFamily }).data?.hasGlyphForCodePoint(codePoint),
+  );
+  if (/\s/.test(character)) {
+    return ' ';
+  }
+  if (hasGlyph) {
+    return character;
+  }
+  return /\p{Default_Ignorable_Code_Point}/u.test(character)
+    ? ''
+    : MISSING_GLYPH_MARK;
+}
+
+/** react-pdf draws a character that no font has as unrelated Latin letters. */
+export function replaceMissingGlyphs<Data>(data: Data): Data {
+  return cloneDeepWith(data, (value: unknown) =>
+    typeof value === 'string'
+      ? value.normalize().replace(NON_ASCII_CHARACTER, toPrintableCharacter)
+      : undefined,
+  );
+}

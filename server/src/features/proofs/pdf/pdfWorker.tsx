@@ -1,0 +1,34 @@
+import { Document, renderToBuffer } from '@react-pdf/renderer';
+import { getProofName, type Proof } from '../Proof';
+import { createProofFormatter } from '../ProofFormatter';
+import { replaceMissingGlyphs } from './fonts';
+import { FormatterContext } from './FormatterContext';
+import { shrinkImages } from './images';
+import { JobPages } from './JobPages';
+import { SitePages } from './SitePages';
+
+/** The entry point of the PDF worker thread. */
+export default async function renderProof(input: Proof): Promise<Buffer> {
+  const proof = replaceMissingGlyphs(input);
+  const pages =
+    proof.kind === 'job' ? (
+      <JobPages
+        proof={{ ...proof, images: await shrinkImages(proof.images) }}
+      />
+    ) : (
+      <SitePages proof={proof} />
+    );
+  return renderToBuffer(
+    <Document
+      title={getProofName(input)}
+      author={input.companyName}
+      language={input.language}
+      creator="Spruceline"
+      producer="Spruceline"
+    >
+      <FormatterContext value={createProofFormatter(proof)}>
+        {pages}
+      </FormatterContext>
+    </Document>,
+  );
+}
