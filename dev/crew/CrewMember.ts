@@ -11,7 +11,10 @@ import {
 } from '@spruceline/contract';
 import type { AxiosInstance } from 'axios';
 import { sample } from 'es-toolkit';
-import { IRREGULARITIES } from '../demo/content/irregularities';
+import {
+  type DemoIrregularity,
+  IRREGULARITIES,
+} from '../demo/content/irregularities';
 import type { DemoWorker } from '../demo/content/workers';
 import { drawPhoto } from '../demo/images/drawPhoto';
 import { drawSignature } from '../demo/images/drawSignature';
@@ -86,7 +89,9 @@ export class CrewMember {
   }
 
   private async reportIrregularity(job: Job, stamp: Stamp): Promise<void> {
-    const { category, severity, description, photo } = sample(IRREGULARITIES);
+    const { category, severity, description, photo } = sample(
+      Object.values<DemoIrregularity>(IRREGULARITIES),
+    );
     const id = randomUUID();
     await this.api.post('/irregularities', {
       ...stamp,

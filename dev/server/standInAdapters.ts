@@ -9,5 +9,7 @@ export function createStandInAdapters(settings: Settings): Adapters {
     mailer: createSmtpMailer(settings),
     geocoder: gridGeocoder,
     receiptVerifier: sandboxReceiptVerifier,
+    // This module is bundled into the same directory as the workers.
+    workerDirectory: import.meta.dirname,
   };
 }

@@ -28,6 +28,7 @@ function bindProcedure(name: keyof Backend) {
 export const backend: Backend = {
   createCompany: bindProcedure('createCompany'),
   createEmptyCompany: bindProcedure('createEmptyCompany'),
+  getDemo: bindProcedure('getDemo'),
   listMail: bindProcedure('listMail'),
   querySql: bindProcedure('querySql'),
 };

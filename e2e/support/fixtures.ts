@@ -7,6 +7,8 @@ interface Fixtures {
   /** A new company with an admin, two cleaners and two customers. */
   company: Awaited<ReturnType<Backend['createCompany']>>;
   emptyCompany: Awaited<ReturnType<Backend['createEmptyCompany']>>;
+  /** The demo data. All tests share it, so none may change it. */
+  demo: Awaited<ReturnType<Backend['getDemo']>>;
   /** Opens the app in a browser context of its own, signed in as `user`. */
   openApp: (
     user: { accessToken: string } | null,
@@ -19,6 +21,7 @@ export const test = baseTest.extend<Fixtures>({
   company: async ({ backend }, use) => use(await backend.createCompany()),
   emptyCompany: async ({ backend }, use) =>
     use(await backend.createEmptyCompany()),
+  demo: async ({ backend }, use) => use(await backend.getDemo()),
   async openApp({ browser }, use) {
     const faults: string[] = [];
     await use(async (user, { path = './', billing, ...options } = {}) => {

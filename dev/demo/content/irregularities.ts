@@ -17,50 +17,50 @@ export const LEAKING_TAP: DemoIrregularity = {
   photo: 'leakingTap',
 };
 
-export const IRREGULARITIES: DemoIrregularity[] = [
-  {
+export const IRREGULARITIES = {
+  crackedGlass: {
     category: 'damage',
     severity: 'medium',
     description: 'Crack in the glass beside the entrance door',
     resolutionNote: 'Reported to the landlord, who has ordered a new pane',
     photo: 'crackedGlass',
   },
-  {
+  noTowels: {
     category: 'missing_supplies',
     severity: 'low',
     description: 'No hand towels left in the store cupboard',
     resolutionNote: 'Hand towels restocked',
     photo: 'emptyShelf',
   },
-  {
+  noBinLiners: {
     category: 'missing_supplies',
     severity: 'low',
     description: 'Down to the last roll of bin liners',
     resolutionNote: 'Two boxes delivered',
   },
-  {
+  lockedStore: {
     category: 'access_denied',
     severity: 'medium',
     description: 'Store room is locked and our key no longer fits',
     resolutionNote: 'New key collected from reception',
   },
-  {
+  carpetStain: {
     category: 'extra_dirt',
     severity: 'medium',
     description: 'Large coffee stain on the carpet by the window',
     resolutionNote: 'Removed with the carpet extractor, at no charge',
     photo: 'carpetStain',
   },
-  {
+  plasterDust: {
     category: 'extra_dirt',
     severity: 'low',
     description: 'Plaster dust everywhere after the electrician’s visit',
     resolutionNote: 'Extra half hour agreed by phone',
   },
-  {
+  openWindow: {
     category: 'other',
     severity: 'high',
     description: 'Back window was wide open on arrival. Closed and locked it',
     resolutionNote: 'Customer informed. Nothing is missing',
   },
-];
+} satisfies Record<string, DemoIrregularity>;

@@ -124,3 +124,7 @@ export const SITES: DemoSite[] = [
     weekdays: [], startTime: '18:00', workers: [],
   },
 ];
+
+export function findDemoSite(name: string): DemoSite | undefined {
+  return SITES.find(site => site.name === name);
+}

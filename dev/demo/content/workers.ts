@@ -20,4 +20,10 @@ export const WORKERS = {
   diego: defineWorker('Diego Fuentes', 'Android 15'),
 };
 
-export const FORMER_WORKER = defineWorker('Kieran Doyle', 'Android 12');
+export const INVITED_WORKER = defineWorker('Yasmin Noor', 'Android 15');
+
+export const FORMER_WORKER = {
+  ...defineWorker('Kieran Doyle', 'Android 12'),
+  siteName: 'Kestrel transport office',
+  daysSinceLeaving: 24,
+};

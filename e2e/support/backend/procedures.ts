@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@spruceline/contract';
+import { addDays, DAY_MS, type Job } from '@spruceline/contract';
+import { once } from 'es-toolkit';
+import { SHOWCASE_SITE_NAME } from '../../../dev/demo/content/sites';
+import { seedDemoData } from '../../../dev/demo/seedDemoData';
+import { TEST_LOGINS, type TestLoginKey } from '../../../dev/demo/testLogins';
 import type { MailCatcher } from '../../../dev/standIns/mailCatcher';
 import type { RunningServer } from '../../../server/src/createServer';
 import { SYSTEM_ACTOR, type UserActor } from '../../../server/src/db/Actor';
 import { Database } from '../../../server/src/db/Database';
 import { createCompany } from '../../../server/src/features/accounts/companies/createCompany';
 import { createSession } from '../../../server/src/features/accounts/createSession';
+import { UserEntity } from '../../../server/src/features/accounts/entities';
 import { createApiClient } from '../../../server/test/support/apiClient';
 import { createTestCompany } from '../../../server/test/support/companyFixture';
 import type { TestServer } from '../../../server/test/support/testServer';
@@ -42,6 +47,38 @@ export function createProcedures(
       );
       return { id: admin.companyId, admin: await signIn(admin) };
     },
+
+    /** Seeds on the first call, so a run that needs no demo data skips the cost. */
+    getDemo: once(async () => {
+      await seedDemoData(app);
+      const users = await database.readAs(SYSTEM_ACTOR, ({ manager }) =>
+        manager.find(UserEntity),
+      );
+      const signInAs = (key: TestLoginKey) =>
+        signIn(users.find(({ email }) => email === TEST_LOGINS[key].email)!);
+      const admin = await signInAs('admin');
+      const { date: today } = (await admin.get('/dashboard')).body;
+      async function findJob(siteName: string, query: string): Promise<Job> {
+        const { items } = (await admin.get(`/jobs?limit=200&${query}`)).body;
+        const { id } = items.find(job => job.siteName === siteName);
+        return (await admin.get(`/jobs/${id}`)).body;
+      }
+      return {
+        today: today as string,
+        admin,
+        cleaner: await signInAs('cleaner'),
+        customer: await signInAs('customer'),
+        otherCustomer: await signInAs('otherCustomer'),
+        lapsedAdmin: await signInAs('lapsedAdmin'),
+        lapsedCleaner: await signInAs('lapsedCleaner'),
+        runningJob: await findJob(SHOWCASE_SITE_NAME, 'status=in_progress'),
+        scheduledJob: await findJob('Mill Lane studio', `to=${today}`),
+        signedJob: await findJob(
+          SHOWCASE_SITE_NAME,
+          `to=${addDays(today, -2)}`,
+        ),
+      };
+    }),
 
     /** Oldest first. */
     listMail: async (address: string) =>
