@@ -1,5 +1,3 @@
-import type { CaughtMail } from './standIns/mailCatcher';
-
 /** The phone frame reaches the API under this path, which airplane mode cuts. */
 export const PHONE_API_PATH = '/phone-api';
 
@@ -18,7 +16,12 @@ export const INITIAL_SWITCHES: Switches = {
   isCrewWorking: false,
 };
 
-export interface MailPreview extends Omit<CaughtMail, 'attachments'> {
+export interface MailPreview {
+  to: string;
+  senderName: string;
+  subject: string;
+  html: string;
+  receivedAt: string;
   attachments: { fileName: string; dataUrl: string }[];
 }
 
