@@ -43,6 +43,14 @@ export class Accounts1799400000002 extends ForwardMigration {
     CREATE INDEX ON users (customer_id);
     ${createPolicies('users', { select: `${IS_ADMIN} OR id = ${ACTOR_USER_ID}`, insert: IS_ADMIN, update: IS_ADMIN, delete: `${IS_ADMIN} AND role = 'customer'` })}
 
+    -- A policy cannot restrict columns, so users edit their own row through this function.
+    CREATE FUNCTION update_own_profile(new_name text, new_language text, new_mail_reports boolean)
+    RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      UPDATE users SET name = coalesce(new_name, name), language = coalesce(new_language, language),
+                       mail_reports = coalesce(new_mail_reports, mail_reports)
+      WHERE id = actor_user_id()
+    $$;
+
     CREATE TABLE sessions (
       id uuid PRIMARY KEY,
       company_id uuid NOT NULL,

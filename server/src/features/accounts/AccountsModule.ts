@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CustomerStoreModule } from '../customers/store/CustomerStoreModule';
 import { JobsModule } from '../jobs/JobsModule';
 import { MailModule } from '../mail/MailModule';
 import { SubscriptionModule } from '../subscription/SubscriptionModule';
@@ -19,7 +20,7 @@ import { UsersController } from './users/UsersController';
 import { UsersService } from './users/UsersService';
 
 @Module({
-  imports: [JobsModule, MailModule, SubscriptionModule],
+  imports: [CustomerStoreModule, JobsModule, MailModule, SubscriptionModule],
   controllers: [
     AuthController,
     CompaniesController,

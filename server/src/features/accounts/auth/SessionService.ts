@@ -64,13 +64,16 @@ export class SessionService {
 
   updateProfile(
     actor: UserActor,
-    changes: UpdateProfileRequest,
+    { name, language, mailReports }: UpdateProfileRequest,
   ): Promise<User> {
-    const id = actor.userId;
     return this.database.writeOnce(actor, {
-      apply: ({ manager }) =>
-        manager.update(UserEntity, id, { id, ...changes }),
-      respond: transaction => readUser(transaction, id),
+      apply: transaction =>
+        transaction.query('SELECT update_own_profile($1, $2, $3)', [
+          name,
+          language,
+          mailReports,
+        ]),
+      respond: transaction => readUser(transaction, actor.userId),
     });
   }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, User } from '@spruceline/contract';
 import type { Transaction } from '../../../db/Transaction';
+import { installStarterTemplates } from '../../customers/templates/starterTemplates';
 import { CompanyEntity, UserEntity } from '../entities';
 import { readUser } from '../users/readUser';
 import { assertTimeZone } from './timeZones';
@@ -34,5 +35,6 @@ export async function createCompany(
     email: adminEmail,
     language,
   });
+  await installStarterTemplates(transaction, companyId, language);
   return readUser(transaction, adminId);
 }

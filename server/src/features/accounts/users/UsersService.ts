@@ -16,11 +16,11 @@ import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { decodeCursor, toPage } from '../../../http/pagination';
 import { ProblemError, requireFound } from '../../../http/ProblemError';
+import { CustomerStore } from '../../customers/store/CustomerStore';
 import { JobCascades } from '../../jobs/planning/JobCascades';
 import { UserEntity } from '../entities';
 import { AccountMails } from '../mails/AccountMails';
 import { revokeAccess } from '../revokeAccess';
-import { ensureContact } from './ensureContact';
 import { readUser } from './readUser';
 import {
   assertActiveAdminExists,
@@ -43,6 +43,7 @@ export class UsersService {
     private readonly database: Database,
     private readonly mails: AccountMails,
     private readonly jobCascades: JobCascades,
+    private readonly customerStore: CustomerStore,
   ) {}
 
   async listUsers(
@@ -91,8 +92,8 @@ export class UsersService {
           return;
         }
         await assertValidIdentity(transaction, user);
+        await this.ensureContact(transaction, actor, user);
         await transaction.manager.insert(UserEntity, user);
-        await ensureContact(transaction, user);
         await this.mails.enqueueInvitation(transaction, id);
       },
       // By address, because a repeated request without `id` generates a new one.
@@ -129,6 +130,20 @@ export class UsersService {
     });
   }
 
+  /** A customer's account belongs to the contact that has its address. */
+  private async ensureContact(
+    transaction: Transaction,
+    actor: UserActor,
+    { customerId, name, email }: Pick<User, 'customerId' | 'name' | 'email'>,
+  ): Promise<void> {
+    if (customerId !== null) {
+      await this.customerStore.ensureContact(transaction, actor, customerId, {
+        name,
+        email,
+      });
+    }
+  }
+
   private async applyChanges(
     transaction: Transaction,
     actor: UserActor,
@@ -143,6 +158,7 @@ export class UsersService {
     } = changes;
     const user = { ...previous, ...changes, customerId };
     await assertValidIdentity(transaction, user);
+    await this.ensureContact(transaction, actor, user);
     await transaction.manager.update(UserEntity, id, {
       ...changes,
       customerId,
@@ -152,7 +168,6 @@ export class UsersService {
     if (ACCESS_FIELDS.some(field => user[field] !== previous[field])) {
       await assertActiveAdminExists(transaction, actor.companyId);
       await revokeAccess(transaction, id);
-      await ensureContact(transaction, user);
     }
     if (isActiveWorker(previous) && !isActiveWorker(user)) {
       await this.jobCascades.removeWorker(transaction, actor, id);
