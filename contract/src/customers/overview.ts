@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { dateSchema, idSchema, instantSchema } from '../common/fields';
+import { dateSchema, idSchema } from '../common/fields';
 
 const scheduleSchema = z.object({
   hasRunningJob: z.boolean(),
@@ -18,15 +18,6 @@ export const companyActivitySchema = z.object({
   customers: z.array(customerActivitySchema),
 });
 export type CompanyActivity = z.infer<typeof companyActivitySchema>;
-
-/** Belongs to the customer's contact that has the same `email`. */
-const webViewAccountSchema = z.object({
-  userId: idSchema,
-  name: z.string(),
-  email: z.string(),
-  lastSeenAt: instantSchema.nullable(),
-});
-export type WebViewAccount = z.infer<typeof webViewAccountSchema>;
 
 const siteActivitySchema = scheduleSchema.extend({
   siteId: idSchema,
@@ -50,6 +41,5 @@ export const customerSummarySchema = z.object({
   openIrregularityCount: z.number(),
   uninvoicedJobCount: z.number(),
   sites: z.array(siteActivitySchema),
-  accounts: z.array(webViewAccountSchema),
 });
 export type CustomerSummary = z.infer<typeof customerSummarySchema>;

@@ -6,7 +6,6 @@ import {
   type CustomerSummary,
   getCompanyDate,
   type SiteActivity,
-  type WebViewAccount,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
@@ -48,11 +47,7 @@ const SELECT_SITE_ACTIVITY = `
   ) schedule
   WHERE company_id = $1 AND customer_id = $2`;
 
-const SELECT_ACCOUNTS = `
-  SELECT id AS user_id, name, email, last_seen_at FROM users
-  WHERE customer_id = $1 AND active ORDER BY email`;
-
-/** Figures that derive from jobs and visits, and so change without a customer's revision. */
+/** Figures that derive from jobs, and so change without a customer's revision. */
 @Injectable()
 export class ActivityService {
   constructor(private readonly database: Database) {}
@@ -95,9 +90,6 @@ export class ActivityService {
           customerId,
           getOpenDate(actor),
           ADDRESS_RADIUS_METRES,
-        ]),
-        accounts: await transaction.query<WebViewAccount>(SELECT_ACCOUNTS, [
-          customerId,
         ]),
       };
     });

@@ -13,7 +13,7 @@ import { Adapters } from '../../../adapters/Adapters';
 import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
-import { ProblemError, requireFound } from '../../../http/ProblemError';
+import { ProblemError } from '../../../http/ProblemError';
 import { SELECT_CUSTOMERS } from '../store/customerQueries';
 import { CustomerStore } from '../store/CustomerStore';
 import type { WriteContext } from '../store/writeBatch';
@@ -94,7 +94,7 @@ export class ImportService implements OnApplicationShutdown {
         'SELECT saved_count, total_count FROM import_progress WHERE company_id = $1 AND import_id = $2',
         [actor.companyId, importId],
       );
-      return requireFound(progress);
+      return progress ?? { savedCount: 0, totalCount: 0 };
     });
   }
 

@@ -1,0 +1,25 @@
+import type { Customer } from '@spruceline/contract';
+import { useEffect, useMemo } from 'react';
+import { getSearchText, searchCustomers } from './customerSearch';
+
+const INDEX_CHUNK_SIZE = 250;
+
+export function useCustomerSearch(
+  customers: Customer[],
+  query: string,
+): Customer[] {
+  // Folds the search texts between frames, so that the first keystroke finds them cached.
+  useEffect(() => {
+    let timer = setTimeout(() => indexChunk(0), 0);
+    function indexChunk(start: number): void {
+      const end = start + INDEX_CHUNK_SIZE;
+      customers.slice(start, end).forEach(getSearchText);
+      if (end < customers.length) {
+        timer = setTimeout(() => indexChunk(end), 0);
+      }
+    }
+    return () => clearTimeout(timer);
+  }, [customers]);
+
+  return useMemo(() => searchCustomers(customers, query), [customers, query]);
+}
