@@ -13,9 +13,9 @@ import { Notice } from '../../components/ui/Notice';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StatTile } from '../../components/ui/StatTile';
 import { useJobList } from '../../data/jobs/useJobList';
+import { getMonthRange } from '../../i18n/getMonthRange';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/metrics';
-import { getMonthRange } from './getMonthRange';
 import { HistoryDayCard } from './HistoryDayCard';
 
 export function HistoryScreen(): ReactNode {

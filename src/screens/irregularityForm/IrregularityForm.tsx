@@ -95,7 +95,7 @@ export function IrregularityForm({ job }: { job: JobSummary }): ReactNode {
         title={t('irregularity.discardTitle')}
         message={t('irregularity.discardMessage')}
         cancelLabel={t('common:discard.keep')}
-        confirmLabel={t('common:actions.discard')}
+        confirmLabel={t('irregularity.discardConfirm')}
         onClose={() => setIsConfirmingDiscard(false)}
         onConfirm={discard}
       />

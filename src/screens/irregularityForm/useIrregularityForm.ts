@@ -5,7 +5,7 @@ import { useValidator } from '../../components/form/useValidator';
 import { useDraft } from '../../data/core/useDraft';
 import { useJobActions } from '../../data/jobs/useJobActions';
 import { useDevice } from '../../device/DeviceContext';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import {
   getDraftName,
   isDraftEmpty,

@@ -7,9 +7,9 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useToast } from '../../components/ui/useToast';
 import type { JobView } from '../../data/jobs/jobTypes';
 import { useJobActions } from '../../data/jobs/useJobActions';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
 import { StartJobDialog } from './StartJobDialog';
-import { useSaveAction } from './useSaveAction';
 
 export function JobFooter({ job }: { job: JobView }): ReactNode {
   const { t } = useTranslation('cleaner');

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useJobActions } from '../../data/jobs/useJobActions';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
-import { useSaveAction } from './useSaveAction';
 
 interface Props {
   job: Pick<JobSummary, 'id' | 'date'>;
@@ -37,7 +37,7 @@ export function StartJobDialog({ job, taskId, onClose }: Props): ReactNode {
           ? t('start.earlyMessage', { date: formatDate(job.date, 'long') })
           : t('start.tickMessage')
       }
-      confirmLabel={t('start.action')}
+      confirmLabel={t('start.confirm')}
       onClose={onClose}
       onConfirm={handleConfirm}
     />

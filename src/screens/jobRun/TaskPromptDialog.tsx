@@ -5,8 +5,8 @@ import { ReasonDialog } from '../../components/cleaner/ReasonDialog';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useJobActions } from '../../data/jobs/useJobActions';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { StartJobDialog } from './StartJobDialog';
-import { useSaveAction } from './useSaveAction';
 import type { TaskPrompt } from './useTaskHandlers';
 
 const REASON_KEYS = ['inUse', 'locked', 'noSupplies', 'notNeeded'] as const;

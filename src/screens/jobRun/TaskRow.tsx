@@ -44,6 +44,7 @@ export const TaskRow = memo(function TaskRow({
         label={task.label}
         caption={getCaption()}
         captionColor={task.done ? 'inkMuted' : 'caution'}
+        captionLines={task.done ? 1 : undefined}
         value={task.done}
         disabled={jobStatus === 'completed' || jobStatus === 'cancelled'}
         onChange={() => onToggle(task)}

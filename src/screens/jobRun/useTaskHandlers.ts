@@ -5,7 +5,7 @@ import { useToast } from '../../components/ui/useToast';
 import { useSession } from '../../data/account/useSession';
 import type { TaskView } from '../../data/jobs/jobTypes';
 import { useJobActions } from '../../data/jobs/useJobActions';
-import { useSaveAction } from './useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 
 export interface TaskPrompt {
   kind: 'start' | 'untick' | 'reason';

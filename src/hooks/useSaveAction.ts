@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useToast } from '../../components/ui/useToast';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useToast } from '../components/ui/useToast';
+import { useErrorMessage } from '../i18n/useErrorMessage';
 
 /** Returns a function that runs a write, shows its error, and returns true on success. */
 export function useSaveAction(): (write: () => void) => boolean {
