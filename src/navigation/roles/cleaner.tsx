@@ -7,7 +7,7 @@ import { SignatureScreen } from '../../screens/signature/SignatureScreen';
 import { SyncStatusButton } from '../../screens/sync/SyncStatusButton';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { RoleDefinition } from '../RoleDefinition';
-import { ACCOUNT_ROUTES } from '../routes/account';
+import { ACCOUNT_ROUTES, ACCOUNT_TAB } from '../routes/account';
 import { REPORT_ROUTES } from '../routes/report';
 import { SYNC_ROUTES } from '../routes/sync';
 
@@ -26,6 +26,7 @@ export const CLEANER_ROLE: RoleDefinition = {
       icon: 'clock-rotate-left',
       component: HistoryScreen,
     },
+    ACCOUNT_TAB,
   ],
   screens: [
     { name: 'JobRun', path: 'jobs/:jobId/run', component: JobRunScreen },

@@ -6,7 +6,7 @@ import { ChoiceChips } from '../../components/ui/ChoiceChips';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { useProfile } from '../../data/account/useProfile';
 import { useDevice } from '../../device/DeviceContext';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { selectLanguage } from '../../i18n/languages';
 import { useAppearance } from '../../theme/useAppearance';
 

@@ -10,7 +10,7 @@ import { Select } from '../../components/ui/Select';
 import { TextField } from '../../components/ui/TextField';
 import { useTimeZones } from '../../data/account/useAccountRequests';
 import { useProfile } from '../../data/account/useProfile';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import type { StackScreenProps } from '../../types/routes/params';
 import { formatTimeZone } from './formatTimeZone';

@@ -7,7 +7,7 @@ import { bindTextField } from '../../components/form/bindField';
 import { useValidator } from '../../components/form/useValidator';
 import { TextField } from '../../components/ui/TextField';
 import { useProfile } from '../../data/account/useProfile';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import type { StackScreenProps } from '../../types/routes/params';
 
 export function NameEditScreen({

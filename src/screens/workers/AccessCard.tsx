@@ -9,7 +9,7 @@ import { Notice } from '../../components/ui/Notice';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { StatTile } from '../../components/ui/StatTile';
 import { useWorkerActions } from '../../data/workers/useWorkerActions';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
 import { DeactivateDialog } from './DeactivateDialog';
 import { InvitationRows } from './InvitationRows';

@@ -11,7 +11,7 @@ import { useConnection } from '../../data/core/useConnection';
 import { useIsLastAdmin, useUsers } from '../../data/workers/useUsers';
 import { useWorkerActions } from '../../data/workers/useWorkerActions';
 import { useDevice } from '../../device/DeviceContext';
-import { useSaveAction } from '../jobRun/useSaveAction';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useLanguage } from '../../i18n/useLanguage';
 
 const formSchema = createUserSchema
