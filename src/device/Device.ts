@@ -126,5 +126,9 @@ export interface Device {
   openSystemSettings?: () => Promise<void>;
   /** Resolves to null on cancel. Undefined where no file picker exists. */
   pickDocument?: (extensions: string[]) => Promise<PickedDocument | null>;
+  /** Browsers only. They cache a failed import until the page reloads. */
+  reloadApp?: () => void;
+  /** Browsers only. Makes a reload or closing the tab ask for confirmation. */
+  guardUnload?: () => Unsubscribe;
   MapView?: ComponentType<MapViewProps>;
 }

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { Connectivity, Device } from '../Device';
+import type { Connectivity, Device, Unsubscribe } from '../Device';
 import { toAsyncStorage } from '../toAsyncStorage';
 import { createBrowserFileStore, downloadFile } from './browserFiles';
 import { browserLocation } from './browserLocation';
@@ -25,6 +25,12 @@ const connectivity: Connectivity = {
   },
 };
 
+function guardUnload(): Unsubscribe {
+  const preventUnload = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  return () => window.removeEventListener('beforeunload', preventUnload);
+}
+
 export function createBrowserDevice({
   namespace = 'spruceline',
 }: BrowserDeviceOptions = {}): Device {
@@ -45,5 +51,7 @@ export function createBrowserDevice({
     runExclusive: (name, task) =>
       navigator.locks.request(`${namespace}/${name}`, task),
     pickDocument,
+    reloadApp: () => location.reload(),
+    guardUnload,
   };
 }
