@@ -10,3 +10,4 @@ export * from './editRules';
 export * from './repeatRules';
 export * from './repeats';
 export * from './syncProblems';
+export * from './limits';

@@ -12,14 +12,13 @@ import {
 } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { pageQuerySchema } from '../common/pagination';
+import { MAX_JOBS_PER_REQUEST } from './limits';
 import {
   irregularityCategorySchema,
   jobStatusSchema,
   severitySchema,
   taskEntrySchema,
 } from './records';
-
-export const MAX_JOBS_PER_REQUEST = 2000;
 
 /** The device's time and optional position when an entry was made. */
 export const stampSchema = z.object({

@@ -7,8 +7,7 @@ import {
   notesSchema,
 } from '../common/fields';
 import { pageQuerySchema } from '../common/pagination';
-
-export const MAX_UNSYNCED_ENTRIES = 2000;
+import { MAX_UNSYNCED_ENTRIES } from './limits';
 
 /** One action that a failed write, or a write queued behind it, holds. */
 const unsyncedEntrySchema = z.object({

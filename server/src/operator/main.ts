@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { ProblemError } from '../http/ProblemError';
 import { ConfigurationError } from '../settings';
 import { registerCreateCompany } from './createCompanyCommand';
+import { registerImportAddresses } from './importAddressesCommand';
 import { registerListCompanies } from './listCompaniesCommand';
 import { registerSetSubscription } from './setSubscriptionCommand';
 import { registerSignInCode } from './signInCodeCommand';
@@ -11,6 +12,7 @@ const program = new Command('operator').description(
   'Manages the Spruceline database that DATABASE_URL names.',
 );
 registerCreateCompany(program);
+registerImportAddresses(program);
 registerListCompanies(program);
 registerSetSubscription(program);
 registerSignInCode(program);

@@ -10,12 +10,12 @@ import {
   createTick,
   getJob,
   planJob,
-  readJobEvents,
   reportIrregularity,
   startJob,
   tickTask,
   uploadImage,
 } from '../support/jobFixture';
+import { readJobEvents } from '../support/readJobEvents';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();

@@ -8,10 +8,10 @@ import {
   createStartedJob,
   getJob,
   planJob,
-  readJobEvents,
   startJob,
   tickTask,
 } from '../support/jobFixture';
+import { readJobEvents } from '../support/readJobEvents';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();

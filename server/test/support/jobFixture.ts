@@ -10,7 +10,6 @@ import type {
 } from '@spruceline/contract';
 import sharp from 'sharp';
 import type { TestCompany, TestUser } from './companyFixture';
-import { readFeed } from './feedClient';
 
 type JobOptions = Partial<CreateJob> & { customer?: TestCompany['customerX'] };
 
@@ -55,16 +54,6 @@ export function planJob(
 
 export function getJob(user: TestUser, job: { id: string }): Promise<Job> {
   return requireSuccess(user.get(`/jobs/${job.id}`));
-}
-
-/** The job's events as `user` reads them, oldest first. */
-export async function readJobEvents(
-  server: { url: string },
-  user: TestUser,
-  job: { id: string },
-) {
-  const events = await readFeed(server.url, user);
-  return events.filter(event => event.jobId === job.id);
 }
 
 /** A stamp made now, with an accurate fix at customer X's site. */

@@ -17,7 +17,8 @@ const IS_OWN_CUSTOMER = `customer_id = ${ACTOR_CUSTOMER_ID}`;
 const MAY_WRITE = createWriteCondition('job_id');
 const MAY_READ = `${IS_OWN_CUSTOMER} OR ${MAY_WRITE}`;
 const IS_OWN_ROW = `user_id = ${ACTOR_USER_ID}`;
-const MAY_REPORT = `${IS_OWN_ROW} AND (job_id IS NULL OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_id)
+const MAY_REPORT = `${IS_OWN_ROW} AND (${IS_ADMIN} OR ${IS_CLEANER})
+  AND (job_id IS NULL OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_id)
   OR EXISTS (SELECT FROM former_job_workers former WHERE former.job_id = sync_problems.job_id))`;
 
 function createEntryPolicies(table: string, authorColumn: string): string {

@@ -7,7 +7,7 @@ import {
 } from '@spruceline/contract';
 import { minBy } from 'es-toolkit';
 import { Adapters } from '../../adapters/Adapters';
-import type { UserActor } from '../../db/Actor';
+import type { Actor, UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { type AddressPoint, findNearestAddresses } from './addressTable';
@@ -45,21 +45,31 @@ export class GeocodeService {
     private readonly database: Database,
   ) {}
 
-  /** Tries the sites that `actor` may read, the address table and the geocoder. */
   async findAddress(
     actor: UserActor,
     position: Coordinates,
   ): Promise<ReverseGeocodeResult> {
+    return {
+      address: await this.findCompanyAddress(actor, actor.companyId, position),
+    };
+  }
+
+  /** Tries the company's sites that `actor` may read, the address table and the geocoder. */
+  async findCompanyAddress(
+    actor: Actor,
+    companyId: string,
+    position: Coordinates,
+  ): Promise<string | null> {
     const storedAddress = await this.database.readAs(
       actor,
       async transaction =>
-        (await findSiteAddress(transaction, actor.companyId, position)) ??
+        (await findSiteAddress(transaction, companyId, position)) ??
         (await findNearestAddresses(transaction, [position]))[0],
     );
-    return { address: storedAddress ?? (await this.askGeocoder(position)) };
+    return storedAddress ?? this.queryGeocoder(position);
   }
 
-  private async askGeocoder(position: Coordinates): Promise<string | null> {
+  private async queryGeocoder(position: Coordinates): Promise<string | null> {
     try {
       return (await this.adapters.geocoder?.findAddress(position)) ?? null;
     } catch (error) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   addTimeFlags,
@@ -14,6 +13,7 @@ import {
 } from '@spruceline/contract';
 import * as z from 'zod';
 import type { UserActor } from '../../db/Actor';
+import { createRecordId } from '../../db/createRecordId';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { decodeCursor, toPage } from '../../http/pagination';
@@ -80,7 +80,7 @@ export class IrregularitiesService {
     actor: UserActor,
     request: CreateIrregularity,
   ): Promise<Irregularity> {
-    const { id = randomUUID(), jobId, at } = request;
+    const { id = createRecordId(actor), jobId, at } = request;
     return this.database.writeOnce(actor, {
       apply: async transaction => {
         const job = await lockAssignedJob(transaction, actor, jobId);

@@ -1,6 +1,7 @@
 import type { Irregularity } from '@spruceline/contract';
 import { createFormatter } from '../../i18n/createFormatter';
 import { createTranslator } from '../../i18n/createTranslator';
+import { getDomainTranslator } from '../../i18n/domainTexts';
 import type { CompanyEntity, UserEntity } from '../accounts/entities';
 import type { Mail } from '../mail/Mail';
 
@@ -14,11 +15,6 @@ const getTranslate = createTranslator({
     action: 'Open the job',
     footnote:
       'You receive this e-mail because you are an admin of {{companyName}}.',
-    damage: 'Damage',
-    missing_supplies: 'Missing supplies',
-    access_denied: 'Access denied',
-    extra_dirt: 'Extra dirt',
-    other: 'Other',
   },
   de: {
     subject: 'Schwerer Vorfall im Objekt {{siteName}}',
@@ -29,11 +25,6 @@ const getTranslate = createTranslator({
     action: 'Einsatz öffnen',
     footnote:
       'Sie erhalten diese E-Mail, weil Sie Admin bei {{companyName}} sind.',
-    damage: 'Schaden',
-    missing_supplies: 'Material fehlt',
-    access_denied: 'Kein Zugang',
-    extra_dirt: 'Starke Verschmutzung',
-    other: 'Sonstiges',
   },
   es: {
     subject: 'Incidencia de gravedad alta en {{siteName}}',
@@ -44,11 +35,6 @@ const getTranslate = createTranslator({
     action: 'Abrir el servicio',
     footnote:
       'Recibe este correo porque administra la cuenta de {{companyName}}.',
-    damage: 'Daño',
-    missing_supplies: 'Falta material',
-    access_denied: 'Sin acceso',
-    extra_dirt: 'Suciedad excesiva',
-    other: 'Otra',
   },
 });
 
@@ -68,7 +54,10 @@ export function createAlertMail(
     heading: subject,
     paragraphs: [irregularity.description],
     details: [
-      { label: t('category'), value: t(irregularity.category) },
+      {
+        label: t('category'),
+        value: getDomainTranslator(admin.language)(irregularity.category),
+      },
       { label: t('customer'), value: irregularity.customerName },
       { label: t('reportedBy'), value: irregularity.reportedByName },
       { label: t('time'), value: formatDateTime(irregularity.at) },

@@ -65,6 +65,6 @@ import { TaskChangeService } from './run/TaskChangeService';
     UnsyncedWorkMarker,
     UploadsService,
   ],
-  exports: [JobCascades, RepeatGenerator],
+  exports: [GeocodeService, JobCascades, RepeatGenerator],
 })
 export class JobsModule {}

@@ -1,14 +1,9 @@
-import {
-  getCompanyDate,
-  getEarliestOpenDate,
-  type Job,
-  type JobSummary,
-} from '@spruceline/contract';
+import type { Job, JobSummary } from '@spruceline/contract';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 import type { UserActor } from '../../db/Actor';
 import type { Transaction } from '../../db/Transaction';
 import { requireFound } from '../../http/ProblemError';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import type { ContactEntity } from '../customers/entities';
 import type {
   IrregularityEntity,
   JobEntity,
@@ -22,31 +17,13 @@ import {
   toSignature,
   toTaskEntry,
 } from './jobRecords';
+import { readAccessNotes } from './readAccessNotes';
 import {
   redactIrregularity,
   redactJobSummary,
   redactTask,
   type Viewer,
 } from './redaction';
-
-const SELECT_SITE_DETAILS = `
-  SELECT id,
-    (SELECT json_build_object('name', name, 'phone', phone) FROM contacts
-     WHERE customer_id = sites.customer_id AND is_main) AS contact,
-    CASE WHEN $2 = 'admin'
-      OR EXISTS (SELECT FROM jobs WHERE customer_id = sites.customer_id AND site_id = sites.id AND status = 'in_progress')
-      OR EXISTS (
-        SELECT FROM jobs WHERE site_id = sites.id AND date >= $3
-          AND (status = 'scheduled' OR (status = 'completed' AND date = $4))
-      )
-    THEN access_notes END AS access_notes
-  FROM sites WHERE id = ANY($1)`;
-
-interface SiteDetails {
-  id: string;
-  contact: NonNullable<Job['contact']> | null;
-  accessNotes: string | null;
-}
 
 /** Keeps the order of `jobIds`, and omits the jobs that the policies hide. */
 export function readJobRows(
@@ -119,18 +96,25 @@ export async function loadJobs(
   if (actor.role === 'customer') {
     return reports;
   }
-  const zoneOffsets = getZoneOffsets(actor.timeZone);
-  const sites = await transaction.query<SiteDetails>(SELECT_SITE_DETAILS, [
+  const accessNotesBySite = await readAccessNotes(
+    transaction,
+    actor,
     uniq(jobs.map(job => job.siteId)),
-    actor.role,
-    getEarliestOpenDate(Date.now(), zoneOffsets),
-    getCompanyDate(Date.now(), zoneOffsets),
-  ]);
-  const sitesById = keyBy(sites, site => site.id);
+  );
+  const contacts = await transaction.query<ContactEntity>(
+    'SELECT customer_id, name, phone FROM contacts WHERE customer_id = ANY($1) AND is_main',
+    [uniq(jobs.map(job => job.customerId))],
+  );
+  const contactByCustomer = new Map(
+    contacts.map(({ customerId, name, phone }) => [
+      customerId,
+      { name, phone },
+    ]),
+  );
   return reports.map(job => ({
     ...job,
-    accessNotes: sitesById[job.siteId]?.accessNotes ?? undefined,
-    contact: sitesById[job.siteId]?.contact ?? undefined,
+    accessNotes: accessNotesBySite.get(job.siteId),
+    contact: contactByCustomer.get(job.customerId),
   }));
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   addDays,
@@ -19,6 +18,7 @@ import {
 } from '@spruceline/contract';
 import * as z from 'zod';
 import type { UserActor } from '../../db/Actor';
+import { createRecordId } from '../../db/createRecordId';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { decodeCursor, toPage } from '../../http/pagination';
@@ -94,7 +94,7 @@ export class RepeatsService {
   }
 
   createRepeat(actor: UserActor, request: CreateRepeat): Promise<Repeat> {
-    const { id = randomUUID(), siteId, startDate, weekdays } = request;
+    const { id = createRecordId(actor), siteId, startDate, weekdays } = request;
     const today = getToday(actor);
     return this.database.writeOnce(actor, {
       apply: async transaction => {

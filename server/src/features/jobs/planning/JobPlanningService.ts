@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   type ChangedJobs,
@@ -12,6 +11,7 @@ import {
   type UpdateJob,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { ProblemError, requireFound } from '../../../http/ProblemError';
@@ -33,7 +33,7 @@ export class JobPlanningService {
   ) {}
 
   createJob(actor: UserActor, request: CreateJob): Promise<Job> {
-    const { id = randomUUID(), siteId, ...plan } = request;
+    const { id = createRecordId(actor), siteId, ...plan } = request;
     return this.database.writeOnce(actor, {
       apply: async transaction => {
         const hasJob = (): Promise<boolean> =>

@@ -1,0 +1,3 @@
+export const MAX_JOBS_PER_REQUEST = 2000;
+
+export const MAX_UNSYNCED_ENTRIES = 2000;
