@@ -31,7 +31,7 @@ function getReconnectDelayMs(failureCount: number): number {
 /** The company's Phoenix channel. Reconnects until `disconnect` is called. */
 export class FeedSocket {
   /** Epoch milliseconds of the latest frame, heartbeat replies included. */
-  lastMessageAt = Date.now();
+  lastMessageAt: number | null = null;
   private readonly socket: Socket;
   private channel: Channel | null = null;
 
@@ -59,7 +59,7 @@ export class FeedSocket {
   isResponsive(): boolean {
     return (
       this.socket.isConnected() &&
-      Date.now() - this.lastMessageAt < MAX_SILENCE_MS
+      Date.now() - (this.lastMessageAt ?? 0) < MAX_SILENCE_MS
     );
   }
 

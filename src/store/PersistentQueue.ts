@@ -92,8 +92,8 @@ export class PersistentQueue<Item extends QueueItem> {
     });
   }
 
-  /** Mirrors the changes of other tabs and reports the items they removed. */
-  watchOtherTabs(onRemove?: (item: Item) => void): Unsubscribe {
+  /** Mirrors other tabs. `replaceRemoved` can keep an item they removed in memory. */
+  watchOtherTabs(replaceRemoved?: (item: Item) => Item | null): Unsubscribe {
     return this.storage.onExternalChange(key => {
       if (!key.startsWith(this.keyPrefix)) {
         return;
@@ -101,13 +101,12 @@ export class PersistentQueue<Item extends QueueItem> {
       const id = key.slice(this.keyPrefix.length);
       const previousItem = this.getItems().find(item => item.id === id);
       const otherItems = this.getItems().filter(item => item.id !== id);
-      const item = readValue<Item>(this.storage, key);
+      const item =
+        readValue<Item>(this.storage, key) ??
+        (previousItem && replaceRemoved?.(previousItem));
       this.store.setState({
         items: item ? [...otherItems, item].sort(compareItems) : otherItems,
       });
-      if (previousItem && !item) {
-        onRemove?.(previousItem);
-      }
     });
   }
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Connection {
   /** `live`: the channel is joined and every missed event is delivered. */
   status: 'live' | 'reconnecting' | 'offline';
-  /** Epoch milliseconds of the last contact. Null unless `status` is offline. */
+  /** While offline, epoch milliseconds of the last contact since the launch. */
   offlineSince: number | null;
 }
 

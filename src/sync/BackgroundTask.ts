@@ -27,6 +27,13 @@ export class BackgroundTask {
     }
   }
 
+  /** Runs after a delay that grows with the number of consecutive failed runs. */
+  scheduleRetry(): void {
+    this.schedule(
+      getBackoffMs(this.failureCount, INITIAL_BACKOFF_MS, MAX_BACKOFF_MS),
+    );
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.timer);
@@ -40,9 +47,7 @@ export class BackgroundTask {
       this.failureCount = 0;
     } catch {
       this.failureCount += 1;
-      this.schedule(
-        getBackoffMs(this.failureCount, INITIAL_BACKOFF_MS, MAX_BACKOFF_MS),
-      );
+      this.scheduleRetry();
     }
     this.isRunning = false;
     this.schedule(this.nextDelayMs);

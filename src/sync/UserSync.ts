@@ -9,6 +9,7 @@ import { noop } from 'es-toolkit';
 import type { Unsubscribe } from '../device/Device';
 import { BackgroundTask } from './BackgroundTask';
 import { refreshQueries } from './cache/queryUpdates';
+import { retryFailedQueries } from './cache/retryFailedQueries';
 import { jobKeys } from './jobs/jobKeys';
 import { keepScheduleReady } from './jobs/schedule';
 import { LiveFeed } from './live/LiveFeed';
@@ -55,17 +56,23 @@ export class UserSync {
   }
 
   start(): void {
-    const { cachePersister, device, session } = this.context;
+    const { cachePersister, device, queryClient, session } = this.context;
     cachePersister.start();
     this.subscriptions = [
       this.liveFeed.subscribe(events => this.handleEvents(events)),
+      retryFailedQueries(
+        queryClient,
+        () => this.liveFeed.connection.getState().status === 'live',
+      ),
       device.connectivity.onChange(() => this.liveFeed.reconnect()),
       session.subscribe((current, previous) =>
         this.handleSessionChange(current, previous),
       ),
     ];
     if (session.getState().user.role === 'cleaner') {
-      this.subscriptions.push(keepScheduleReady(this.context));
+      this.subscriptions.push(
+        ...keepScheduleReady(this.context, this.liveFeed),
+      );
     }
     this.outboxSync.start();
     this.liveFeed.setEnabled(this.mayReadFeed());

@@ -44,7 +44,9 @@ async function refreshQuery(query: Query): Promise<void> {
     await query.promise?.catch(noop);
   }
   query.invalidate();
-  if (query.isActive() || (isPinned(query) && query.options.queryFn)) {
+  // A restored query has no `queryFn` until its feature has used it.
+  const canFetch = query.options.queryFn !== undefined && !query.isDisabled();
+  if (canFetch && (query.isActive() || isPinned(query))) {
     await query.fetch(undefined, { cancelRefetch: true });
   }
 }

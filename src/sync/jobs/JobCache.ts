@@ -5,7 +5,12 @@ import type {
   Job,
   JobSummary,
 } from '@spruceline/contract';
-import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  replaceEqualDeep,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { ApiClient } from '../../api/ApiClient';
 import { getErrorCode } from '../../api/ApiError';
 import { refreshQueries, updateQueryData } from '../cache/queryUpdates';
@@ -56,11 +61,8 @@ export class JobCache {
         ? current
         : replaceEqualDeep(current, job),
     );
-    if (this.isOutdated(job.id)) {
-      this.refreshJob(job.id);
-    } else {
-      this.copyDetailToLists(job.id);
-    }
+    this.copyDetailToLists(job.id);
+    void this.refreshIfOutdated(job.id);
   }
 
   /** Returns false if the cached job is too old for `result` to be merged. */
@@ -101,9 +103,7 @@ export class JobCache {
         changedJobIds.add(event.jobId);
       }
     }
-    [...changedJobIds]
-      .filter(jobId => this.isOutdated(jobId))
-      .forEach(jobId => this.refreshJob(jobId));
+    changedJobIds.forEach(jobId => void this.refreshIfOutdated(jobId));
   }
 
   private applyEvent(event: JobEvent): void {
@@ -146,9 +146,18 @@ export class JobCache {
     return revision < (this.eventRevisions.get(jobId) ?? 0);
   }
 
-  private refreshJob(jobId: string): void {
-    const queryKey = jobKeys.detail(jobId);
-    void refreshQueries(this.queryClient.getQueryCache().findAll({ queryKey }));
+  /** Waits for a request in flight: restarting it for each event could starve it. */
+  private async refreshIfOutdated(jobId: string): Promise<void> {
+    const query = this.queryClient
+      .getQueryCache()
+      .get(hashKey(jobKeys.detail(jobId)));
+    if (!query || !this.isOutdated(jobId)) {
+      return;
+    }
+    await query.promise?.catch(noop);
+    if (this.isOutdated(jobId) && query.state.fetchStatus === 'idle') {
+      await refreshQueries([query]);
+    }
   }
 
   private updateDetail(

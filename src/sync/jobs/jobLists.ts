@@ -1,4 +1,9 @@
-import type { Job, JobSummary, Page } from '@spruceline/contract';
+import {
+  needsTimeCheck,
+  type Job,
+  type JobSummary,
+  type Page,
+} from '@spruceline/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { JobFilter } from './jobKeys';
 
@@ -17,15 +22,23 @@ function matchesStatus(job: JobSummary, status: JobFilter['status']): boolean {
 }
 
 export function matchesJobFilter(job: JobSummary, filter: JobFilter): boolean {
-  const { from, to, status, customerId, siteId, workerId } = filter;
-  return (
-    (!from || job.date >= from) &&
-    (!to || job.date <= to) &&
-    (!status || matchesStatus(job, status)) &&
-    (!customerId || job.customerId === customerId) &&
-    (!siteId || job.siteId === siteId) &&
-    (!workerId || job.workerIds.includes(workerId))
-  );
+  const { from, to, status, workerId, invoiced, checkTimes } = filter;
+  // The type makes a new filter of `GET /jobs` a compile error here.
+  const matches: Record<
+    Exclude<keyof JobFilter, 'limit' | 'order'>,
+    boolean
+  > = {
+    from: !from || job.date >= from,
+    to: !to || job.date <= to,
+    status: !status || matchesStatus(job, status),
+    customerId: !filter.customerId || job.customerId === filter.customerId,
+    siteId: !filter.siteId || job.siteId === filter.siteId,
+    repeatId: !filter.repeatId || job.repeatId === filter.repeatId,
+    workerId: !workerId || job.workerIds.includes(workerId),
+    invoiced: invoiced === undefined || Boolean(job.invoiced) === invoiced,
+    checkTimes: checkTimes === undefined || needsTimeCheck(job) === checkTimes,
+  };
+  return Object.values(matches).every(Boolean);
 }
 
 function getSortKey({ date, startTime, id }: JobSummary): string {

@@ -7,6 +7,7 @@ import {
   type JobSummary,
   type TaskEntry,
 } from '@spruceline/contract';
+import { sortBy } from 'es-toolkit';
 
 export type JobEvent = Exclude<FeedEvent, { type: 'job_removed' }>;
 
@@ -29,14 +30,11 @@ export function hasIrregularity(job: Job, irregularityId: string): boolean {
 }
 
 export function mergeIrregularity(job: Job, irregularity: Irregularity): Job {
+  const others = job.irregularities.filter(({ id }) => id !== irregularity.id);
   return {
     ...job,
     lastEntryAt: getLastEntryAt(job, irregularity.at),
-    irregularities: hasIrregularity(job, irregularity.id)
-      ? job.irregularities.map(current =>
-          current.id === irregularity.id ? irregularity : current,
-        )
-      : [...job.irregularities, irregularity],
+    irregularities: sortBy([...others, irregularity], ['at', 'id']),
   };
 }
 

@@ -2,19 +2,21 @@ import {
   addDays,
   getCompanyDate,
   HOUR_MS,
-  LIMITS,
+  type FeedEvent,
   type Job,
   type JobSummary,
-  type Page,
   type ZoneOffset,
 } from '@spruceline/contract';
 import {
   QueryObserver,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
-import type { ApiClient } from '../../api/ApiClient';
+import { partition, uniqBy } from 'es-toolkit';
+import { fetchAllItems } from '../../api/fetchAllItems';
 import type { Unsubscribe } from '../../device/Device';
+import { BackgroundTask } from '../BackgroundTask';
+import { refreshQueries } from '../cache/queryUpdates';
+import type { LiveFeed } from '../live/LiveFeed';
 import type { UserContext } from '../UserContext';
 import { jobKeys, type JobFilter } from './jobKeys';
 import { matchesJobFilter, toJobSummary } from './jobLists';
@@ -40,41 +42,36 @@ export function selectScheduledJobs<Item extends JobSummary>(
   );
 }
 
-async function fetchAllJobs(api: ApiClient, filter: JobFilter): Promise<Job[]> {
-  const jobs: Job[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Job> = await api.get('/jobs', {
-      ...filter,
-      details: true,
-      limit: LIMITS.pageSize,
-      cursor,
-    });
-    jobs.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return jobs;
-}
-
-/** Drops the jobs that are neither in `jobs`, on screen nor in the outbox. */
-function removeOtherJobs(context: UserContext, jobs: readonly Job[]): void {
-  const keptIds = new Set<unknown>([
-    ...jobs.map(job => job.id),
-    ...context.outbox.getItems().map(write => write.recordId),
-  ]);
-  context.queryClient.removeQueries({
-    queryKey: jobKeys.details,
-    type: 'inactive',
-    fetchStatus: 'idle',
-    predicate: ({ queryKey }) => !keptIds.has(queryKey.at(-1)),
-  });
+/**
+ * Drops the cached jobs that are neither in `jobs` nor on screen. One with
+ * unsent work is refetched instead, which drops it only if access has ended.
+ */
+function removeOtherJobs(
+  { outbox, queryClient }: UserContext,
+  jobs: readonly Job[],
+): void {
+  const scheduledIds = new Set<unknown>(jobs.map(job => job.id));
+  const unsentIds = new Set<unknown>(
+    outbox.getItems().map(write => write.recordId),
+  );
+  const queryCache = queryClient.getQueryCache();
+  const [unsentJobs, unusedJobs] = partition(
+    queryCache.findAll({
+      queryKey: jobKeys.details,
+      type: 'inactive',
+      predicate: ({ queryKey }) => !scheduledIds.has(queryKey.at(-1)),
+    }),
+    ({ queryKey }) => unsentIds.has(queryKey.at(-1)),
+  );
+  unusedJobs.forEach(query => queryCache.remove(query));
+  void refreshQueries(unsentJobs);
 }
 
 async function fetchSchedule(context: UserContext): Promise<JobSummary[]> {
   const { zoneOffsets } = context.session.getState().company;
   const results = await Promise.all(
     getScheduleFilters(zoneOffsets).map(filter =>
-      fetchAllJobs(context.api, filter),
+      fetchAllItems<Job>(context.api, '/jobs', { ...filter, details: true }),
     ),
   );
   const jobs = uniqBy(results.flat(), job => job.id);
@@ -93,20 +90,49 @@ export function getScheduleOptions(
   };
 }
 
+/** A site's access notes are on all of a cleaner's jobs there, or on none. */
+function mayChangeSiteAccess(event: FeedEvent): boolean {
+  return (
+    event.type === 'job_removed' ||
+    (event.type === 'job_changed' &&
+      ['edited', 'cancelled', 'reinstated'].includes(event.change))
+  );
+}
+
 /** Keeps a cleaner's jobs cached with their tasks, whichever screen is open. */
-export function keepScheduleReady(context: UserContext): Unsubscribe {
+export function keepScheduleReady(
+  context: UserContext,
+  liveFeed: LiveFeed,
+): Unsubscribe[] {
   const { queryClient, jobCache, session } = context;
   const observer = new QueryObserver(queryClient, {
     ...getScheduleOptions(context),
     refetchInterval: HOUR_MS,
   });
-  return observer.subscribe(({ data = [] }) => {
-    const { zoneOffsets } = session.getState().company;
-    // A job that an event added to the schedule has no tasks yet.
-    for (const { id } of selectScheduledJobs(data, zoneOffsets)) {
-      if (jobCache.getJob(id) === undefined) {
-        void queryClient.prefetchQuery({ queryKey: jobKeys.detail(id) });
-      }
+  const refreshTask = new BackgroundTask(async () => {
+    if (
+      !(await refreshQueries(
+        queryClient.getQueryCache().findAll({ queryKey: jobKeys.schedule }),
+      ))
+    ) {
+      throw new Error('The schedule could not be refetched');
     }
   });
+  return [
+    () => refreshTask.stop(),
+    liveFeed.subscribe(events => {
+      if (events.some(mayChangeSiteAccess)) {
+        refreshTask.schedule();
+      }
+    }),
+    observer.subscribe(({ data = [] }) => {
+      const { zoneOffsets } = session.getState().company;
+      // A job that an event added to the schedule has no tasks yet.
+      for (const { id } of selectScheduledJobs(data, zoneOffsets)) {
+        if (jobCache.getJob(id) === undefined) {
+          void queryClient.prefetchQuery({ queryKey: jobKeys.detail(id) });
+        }
+      }
+    }),
+  ];
 }

@@ -5,7 +5,7 @@ import { isRetriedAutomatically } from './failures';
 import { retryItems } from './outboxActions';
 import { reportProblems } from './reportProblems';
 import { getHoldMs } from './selectBatch';
-import { refreshQueriesOfWrite, sendOutbox } from './sendOutbox';
+import { confirmWithoutReply, sendOutbox } from './sendOutbox';
 import { Uploader } from './Uploader';
 
 /** Decides when writes and uploads are sent. */
@@ -32,7 +32,7 @@ export class OutboxSync {
       uploads.store.subscribe(() => this.sendNow()),
       device.connectivity.onChange(() => this.sendNow()),
       outbox.watchOtherTabs(write =>
-        refreshQueriesOfWrite(this.context, write),
+        write.failure ? null : confirmWithoutReply(write),
       ),
       uploads.watchOtherTabs(),
       problemReports.watchOtherTabs(),

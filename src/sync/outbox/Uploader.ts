@@ -4,6 +4,7 @@ import { getBackoffMs } from '../../api/getBackoffMs';
 import type { PendingUpload } from '../../store/PendingUpload';
 import { getSignOutReason, isWriteRefusal } from '../signOutReasons';
 import type { UserContext } from '../UserContext';
+import { sendUpload } from './sendUpload';
 
 const INITIAL_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 10 * MINUTE_MS;
@@ -27,7 +28,7 @@ export class Uploader {
     let upload = this.selectUpload(skippedIds);
     while (upload) {
       try {
-        await this.sendUpload(upload);
+        await sendUpload(this.context, upload);
       } catch (error) {
         if (await this.countsAsTry(error)) {
           this.recordFailedTry(upload, error);
@@ -62,26 +63,6 @@ export class Uploader {
           !attachedIds.has(id) &&
           !this.backoffTimers.has(id),
       );
-  }
-
-  private async sendUpload(upload: PendingUpload): Promise<void> {
-    const { api, device, jobCache, uploads } = this.context;
-    const file = await device.files.getUploadPart(upload.localPath);
-    if (file === null) {
-      uploads.update([upload.id], () => ({
-        failure: { code: 'file_missing' },
-      }));
-      return;
-    }
-    const form = new FormData();
-    form.append('kind', upload.kind);
-    form.append('targetId', upload.targetId);
-    // React Native's FormData takes a file descriptor in place of a Blob.
-    form.append('file', file as Blob);
-    const { url } = await api.post<{ url: string }>('/uploads', form);
-    jobCache.storeImageUrl(upload.jobId, upload.targetId, url);
-    uploads.remove([upload.id]);
-    await device.files.deleteFile(upload.localPath);
   }
 
   private async countsAsTry(error: unknown): Promise<boolean> {

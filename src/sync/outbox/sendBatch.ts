@@ -11,6 +11,7 @@ import { isWriteRefusal } from '../signOutReasons';
 import type { UserContext } from '../UserContext';
 import { createFailure, createTaskFailure } from './failures';
 import type { Batch } from './selectBatch';
+import { sendUpload } from './sendUpload';
 
 function storeReply(context: UserContext, write: Write, reply: unknown): void {
   if (write.reply === 'job') {
@@ -25,18 +26,24 @@ function storeReply(context: UserContext, write: Write, reply: unknown): void {
   }
 }
 
-function queueAttachment(
-  { uploads }: UserContext,
-  { attachment, recordId, summary, createdAt }: Write,
-): void {
+async function queueAttachment(
+  context: UserContext,
+  { attachment, recordId: jobId, summary, createdAt }: Write,
+): Promise<void> {
+  const { uploads } = context;
   if (
-    attachment &&
-    !uploads.getItems().some(({ id }) => id === attachment.targetId)
+    !attachment ||
+    uploads.getItems().some(({ id }) => id === attachment.targetId)
   ) {
-    const id = attachment.targetId;
-    uploads.append([
-      { ...attachment, id, jobId: recordId, summary, createdAt, tries: 0 },
-    ]);
+    return;
+  }
+  const id = attachment.targetId;
+  const upload = { ...attachment, id, jobId, summary, createdAt, tries: 0 };
+  try {
+    uploads.append([upload]);
+  } catch {
+    // The device is full, and uploading the image is what frees space.
+    await sendUpload(context, upload);
   }
 }
 
@@ -45,7 +52,7 @@ async function sendWrite(context: UserContext, write: Write): Promise<void> {
   const headers = { 'Idempotency-Key': id };
   const reply = await context.api.request({ method, path, body, headers });
   storeReply(context, write, reply);
-  queueAttachment(context, write);
+  await queueAttachment(context, write);
   context.outbox.updateInMemory([id], () => ({ isConfirmed: true }));
 }
 

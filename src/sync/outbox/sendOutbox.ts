@@ -2,6 +2,7 @@ import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { noop, uniq, uniqBy } from 'es-toolkit';
 import type { Write } from '../../store/Write';
 import { isPinned, refreshQueries } from '../cache/queryUpdates';
+import { jobKeys } from '../jobs/jobKeys';
 import type { UserContext } from '../UserContext';
 import { selectBatch } from './selectBatch';
 import { sendBatch } from './sendBatch';
@@ -58,11 +59,14 @@ export async function sendOutbox(context: UserContext): Promise<void> {
   }
 }
 
-/** Refetches the queries of a write whose reply went to another tab. */
-export function refreshQueriesOfWrite(
-  context: UserContext,
-  { reply, invalidates = [] }: Write,
-): void {
-  const replyKeys = typeof reply === 'object' ? [reply.queryKey] : [];
-  void refreshQueries(findQueries(context, [...replyKeys, ...invalidates]));
+/** Another tab got the reply to `write`, so this tab refetches in its place. */
+export function confirmWithoutReply(write: Write): Write {
+  const { reply, recordId, invalidates = [] } = write;
+  const replyKey =
+    typeof reply === 'object' ? reply.queryKey : jobKeys.detail(recordId);
+  return {
+    ...write,
+    isConfirmed: true,
+    invalidates: [...invalidates, replyKey],
+  };
 }
