@@ -1,14 +1,46 @@
+import { AdminCompanion } from '../../screens/attention/AdminCompanion';
+import { AdminHeaderActions } from '../../screens/attention/AdminHeaderActions';
+import { AttentionScreen } from '../../screens/attention/AttentionScreen';
+import { HomeScreen } from '../../screens/home/HomeScreen';
+import { IrregularitiesScreen } from '../../screens/irregularities/IrregularitiesScreen';
+import { IrregularityScreen } from '../../screens/irregularities/IrregularityScreen';
+import { MinutesJobsScreen } from '../../screens/minutes/MinutesJobsScreen';
+import { MinutesScreen } from '../../screens/minutes/MinutesScreen';
+import { MoreScreen } from '../../screens/more/MoreScreen';
 import type { RoleDefinition } from '../RoleDefinition';
 import { ACCOUNT_ROUTES } from '../routes/account';
+import { ADMIN_REPORT_ROUTES } from '../routes/adminReport';
 import { PLANNING_ROUTES, PLANNING_TABS } from '../routes/planning';
 import { RECORD_ROUTES, RECORD_TABS } from '../routes/records';
-import { ADMIN_REPORT_ROUTES } from '../routes/adminReport';
 import { SYNC_ROUTES } from '../routes/sync';
 import { WORKER_ROUTES } from '../routes/workers';
 
 export const ADMIN_ROLE: RoleDefinition = {
-  tabs: [...RECORD_TABS, ...PLANNING_TABS],
+  tabs: [
+    { name: 'Home', path: 'home', icon: 'house', component: HomeScreen },
+    ...RECORD_TABS,
+    ...PLANNING_TABS,
+    {
+      name: 'Reports',
+      path: 'reports',
+      icon: 'chart-column',
+      component: MinutesScreen,
+    },
+    { name: 'More', path: 'more', icon: 'ellipsis', component: MoreScreen },
+  ],
   screens: [
+    { name: 'Attention', path: 'attention', component: AttentionScreen },
+    {
+      name: 'Irregularities',
+      path: 'irregularities',
+      component: IrregularitiesScreen,
+    },
+    {
+      name: 'Irregularity',
+      path: 'irregularities/:irregularityId',
+      component: IrregularityScreen,
+    },
+    { name: 'MinutesJobs', path: 'reports/jobs', component: MinutesJobsScreen },
     ...RECORD_ROUTES,
     ...PLANNING_ROUTES,
     ...ADMIN_REPORT_ROUTES,
@@ -16,4 +48,6 @@ export const ADMIN_ROLE: RoleDefinition = {
     ...SYNC_ROUTES,
     ...ACCOUNT_ROUTES,
   ],
+  HeaderActions: AdminHeaderActions,
+  Companion: AdminCompanion,
 };

@@ -1,7 +1,8 @@
-import { type CustomerTotal, toCompanyTime } from '@spruceline/contract';
+import type { CustomerTotal } from '@spruceline/contract';
 import { round } from 'es-toolkit';
 import type { UserActor } from '../../db/Actor';
 import type { CsvRow } from '../../http/csvResponse';
+import { formatCsvInstant } from '../../http/formatCsvInstant';
 import { getZoneOffsets } from '../accounts/zoneOffsets';
 import { getExportTranslator } from './exportTexts';
 import type { JobLine } from './MinutesService';
@@ -41,11 +42,6 @@ export function createJobFormatter({
   const t = getExportTranslator(language);
   const [yes, no] = [t('yes'), t('no')];
   const zoneOffsets = getZoneOffsets(timeZone);
-  const formatInstant = (instant: string): string =>
-    toCompanyTime(instant, zoneOffsets)
-      .toISOString()
-      .slice(0, 16)
-      .replace('T', ' ');
 
   return (line, customer, workerName) => ({
     worker: workerName,
@@ -55,8 +51,8 @@ export function createJobFormatter({
     site: line.siteName,
     address: line.siteAddress,
     date: line.date,
-    start: formatInstant(line.startedAt),
-    end: formatInstant(line.finishedAt),
+    start: formatCsvInstant(line.startedAt, zoneOffsets),
+    end: formatCsvInstant(line.finishedAt, zoneOffsets),
     minutes: line.minutes,
     hours: toHours(line.minutes),
     workers: line.workerNames.join(', '),

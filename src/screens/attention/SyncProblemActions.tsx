@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { SyncProblem } from '@spruceline/contract';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/layout/Row';
+import { Button } from '../../components/ui/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { useProblemActions } from '../../data/office/useSyncProblems';
+import { useSaveAction } from '../../hooks/useSaveAction';
+
+interface Props {
+  problem: SyncProblem;
+  showsJob: boolean;
+}
+
+export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
+  const { t } = useTranslation('office');
+  const navigation = useNavigation();
+  const save = useSaveAction();
+  const { applyRemedy, dismissProblem } = useProblemActions(problem);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { remedy, job } = problem;
+  return (
+    <Row wrap>
+      {remedy !== 'none' && remedy !== 'retry_on_device' && (
+        <Button
+          compact
+          label={t(`problem.action.${remedy}`)}
+          onPress={() =>
+            applyRemedy
+              ? save(applyRemedy)
+              : navigation.navigate('Subscription')
+          }
+        />
+      )}
+      {showsJob && job && (
+        <Button
+          compact
+          variant="outline"
+          label={t('openJob')}
+          onPress={() => navigation.navigate('Report', { jobId: job.id })}
+        />
+      )}
+      {!problem.dismissed && (
+        <Button
+          compact
+          variant="outline"
+          label={t('problem.dismiss')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmDialog
+        visible={isConfirming}
+        title={t('problem.dismissTitle')}
+        message={t(
+          job ? 'problem.dismissMessage' : 'problem.dismissMessageWithoutJob',
+        )}
+        confirmLabel={t('problem.dismiss')}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          save(dismissProblem);
+        }}
+      />
+    </Row>
+  );
+}

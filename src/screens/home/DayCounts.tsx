@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Dashboard } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Grid } from '../../components/layout/Grid';
+import { StatTile } from '../../components/ui/StatTile';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useOpenTab } from '../../hooks/useOpenTab';
+
+/** Below this width in scaled points, three labels do not fit side by side. */
+const MIN_WIDTH_FOR_ROW = 360;
+
+export function DayCounts({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const { t } = useTranslation('office');
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  const { date, openIrregularityCount } = dashboard;
+  // In this layout, the band of "Needs attention" shows the irregularity count.
+  const hasThreeTiles =
+    !isWide && dashboard.setup.hasJob && width / fontScale >= MIN_WIDTH_FOR_ROW;
+  const narrowColumnCount = hasThreeTiles ? 3 : 2;
+  const jobTiles = [
+    { status: 'scheduled', count: dashboard.pendingCount, color: 'ink' },
+    { status: 'in_progress', count: dashboard.inProgressCount, color: 'info' },
+    { status: 'completed', count: dashboard.completedCount, color: 'accent' },
+  ] as const;
+
+  return (
+    <Grid
+      columnCount={isWide ? 4 : narrowColumnCount}
+      gap={isWide ? 'md' : 'sm'}
+    >
+      {jobTiles.map(({ status, count, color }) => (
+        <StatTile
+          key={status}
+          label={t(`home.count.${status}`)}
+          value={count}
+          color={count > 0 ? color : 'ink'}
+          onPress={() => openTab('Jobs', { date, status })}
+        />
+      ))}
+      {!hasThreeTiles && (
+        <StatTile
+          label={t('attention.kind.irregularities')}
+          value={openIrregularityCount}
+          color={openIrregularityCount > 0 ? 'danger' : 'ink'}
+          onPress={() => navigation.navigate('Irregularities')}
+        />
+      )}
+    </Grid>
+  );
+}
