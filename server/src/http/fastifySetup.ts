@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import {
@@ -8,6 +9,8 @@ import { LIMITS, MINUTE_MS } from '@spruceline/contract';
 import type { FastifyReply } from 'fastify';
 import type { Settings } from '../settings';
 import { sendProblem } from './ProblemFilter';
+
+const MIN_COMPRESSED_BYTES = 2048;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
@@ -38,6 +41,11 @@ export async function registerPlugins(
       useDefaults: false,
       directives: CONTENT_SECURITY_POLICY,
     },
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    globalDecompression: false,
   });
   // Each multipart route sets its own `fileSize` limit.
   await app.register(multipart, { limits: { files: 1, fields: 10 } });
