@@ -63,7 +63,12 @@ export const repeatSchema = z.object({
   tasks: z.array(repeatTaskSchema),
   /** Why no further jobs are created for now. */
   pausedBy: z
-    .enum(['subscription_inactive', 'customer_inactive', 'site_archived'])
+    .enum([
+      'subscription_inactive',
+      'customer_inactive',
+      'site_archived',
+      'areas_archived',
+    ])
     .nullable(),
 });
 export type Repeat = z.infer<typeof repeatSchema>;

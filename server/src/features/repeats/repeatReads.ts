@@ -20,7 +20,11 @@ const REPEAT_TABLES = `
 const PAUSED_BY = `CASE
   WHEN NOT c.active THEN 'customer_inactive'
   WHEN s.archived THEN 'site_archived'
-  WHEN (subscription_until > now()) IS NOT TRUE THEN 'subscription_inactive' END`;
+  WHEN (subscription_until > now()) IS NOT TRUE THEN 'subscription_inactive'
+  WHEN NOT EXISTS (
+    SELECT FROM areas WHERE areas.site_id = s.id AND NOT areas.archived
+      AND r.tasks @> jsonb_build_array(jsonb_build_object('areaId', areas.id))
+  ) THEN 'areas_archived' END`;
 
 const SELECT_REPEATS = `
   SELECT r.id, r.customer_id, c.name AS customer_name, site_id, s.name AS site_name, weekdays, interval_weeks,

@@ -1,0 +1,15 @@
+import type { Job } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { InvoiceRow } from '../report/InvoiceRow';
+import { PlanActions } from './PlanActions';
+import { TimeCheckCard } from './TimeCheckCard';
+
+export function AdminJobActions({ job }: { job: Job }): ReactNode {
+  return (
+    <>
+      {job.status === 'completed' && <InvoiceRow job={job} />}
+      <PlanActions job={job} />
+      <TimeCheckCard job={job} />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { AdminJobActions } from '../jobActions/AdminJobActions';
+import { JobReport } from './JobReport';
+
+export function AdminJobReport({ jobId }: { jobId: string }): ReactNode {
+  return <JobReport jobId={jobId} JobActions={AdminJobActions} />;
+}
