@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useToast } from '../components/ui/useToast';
+import { toMailUrl, toPhoneUrl } from './contactUrls';
 
 const MAP_SEARCH_URL = Platform.select({
   ios: 'https://maps.apple.com/?q=',
@@ -12,6 +13,7 @@ interface ExternalLinks {
   /** `query` is an address or "lat,lng". */
   openMap: (query: string) => void;
   callPhone: (phone: string) => void;
+  writeEmail: (email: string) => void;
 }
 
 export function useExternalLinks(): ExternalLinks {
@@ -27,8 +29,7 @@ export function useExternalLinks(): ExternalLinks {
 
   return {
     openMap: query => openUrl(MAP_SEARCH_URL + encodeURIComponent(query)),
-    // The trunk prefix in "+49 (0)30" is not dialled.
-    callPhone: phone =>
-      openUrl(`tel:${phone.replace(/(?!^)\(0\)|[^\d+]/g, '')}`),
+    callPhone: phone => openUrl(toPhoneUrl(phone)),
+    writeEmail: email => openUrl(toMailUrl(email)),
   };
 }

@@ -39,7 +39,7 @@ export function useCustomers(): DirectoryStatus & { customers: Customer[] } {
 }
 
 export function useCustomer(
-  customerId: string,
+  customerId: string | undefined,
 ): DirectoryStatus & { customer: Customer | undefined } {
   const { customers, ...status } = useCustomers();
   const customer = useMemo(

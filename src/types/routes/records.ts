@@ -10,7 +10,7 @@ export type RecordStackParams = {
   CustomerImport: undefined;
   ContactEdit: { customerId: string; contactId?: string };
   Site: { customerId: string; siteId: string };
-  SiteEdit: { customerId: string; siteId?: string };
+  SiteEdit: { customerId: string; siteId?: string; areaId?: string };
   TaskTemplates: undefined;
   TaskTemplateEdit: { templateId?: string } | undefined;
 };

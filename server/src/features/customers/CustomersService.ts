@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   applyCustomerEdit,
@@ -12,6 +11,7 @@ import {
   type UpdateCustomer,
 } from '@spruceline/contract';
 import type { UserActor } from '../../db/Actor';
+import { createRecordId } from '../../db/createRecordId';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { toPage } from '../../http/pagination';
@@ -93,7 +93,7 @@ export class CustomersService {
 
   createCustomer(
     actor: UserActor,
-    { id = randomUUID(), ...fields }: CreateCustomer,
+    { id = createRecordId(actor), ...fields }: CreateCustomer,
   ): Promise<Customer> {
     return this.database.writeOnce(actor, {
       apply: async transaction => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   type Area,
@@ -10,6 +9,7 @@ import {
 } from '@spruceline/contract';
 import * as z from 'zod';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { decodeCursor, toPage } from '../../../http/pagination';
@@ -77,7 +77,7 @@ export class AreasService {
 
   createArea(
     actor: UserActor,
-    { id = randomUUID(), ...fields }: CreateArea,
+    { id = createRecordId(actor), ...fields }: CreateArea,
   ): Promise<Area> {
     return this.database.writeOnce(actor, {
       apply: async transaction => {

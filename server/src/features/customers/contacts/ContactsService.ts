@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   type Contact,
@@ -7,6 +6,7 @@ import {
   type UpdateContact,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { requireFound } from '../../../http/ProblemError';
@@ -40,7 +40,7 @@ export class ContactsService {
 
   createContact(
     actor: UserActor,
-    { id = randomUUID(), customerId, ...fields }: CreateContact,
+    { id = createRecordId(actor), customerId, ...fields }: CreateContact,
   ): Promise<Contact> {
     return this.database.writeOnce(actor, {
       apply: transaction =>

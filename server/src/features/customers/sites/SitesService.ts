@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type {
   CreateSite,
@@ -10,6 +9,7 @@ import type {
   UpdateSite,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { toPage } from '../../../http/pagination';
@@ -68,7 +68,7 @@ export class SitesService {
 
   createSite(
     actor: UserActor,
-    { id = randomUUID(), customerId, ...fields }: CreateSite,
+    { id = createRecordId(actor), customerId, ...fields }: CreateSite,
   ): Promise<Site> {
     return this.database.writeOnce(actor, {
       apply: transaction =>

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type {
   CreateTaskTemplate,
@@ -8,6 +7,7 @@ import type {
   UpdateTaskTemplate,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { toPage } from '../../../http/pagination';
@@ -52,7 +52,7 @@ export class TaskTemplatesService {
 
   createTemplate(
     actor: UserActor,
-    { id = randomUUID(), ...fields }: CreateTaskTemplate,
+    { id = createRecordId(actor), ...fields }: CreateTaskTemplate,
   ): Promise<TaskTemplate> {
     return this.database.writeOnce(actor, {
       apply: async ({ manager }) => {

@@ -1,0 +1,31 @@
+import type { ImportResult } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useFormat } from '../../i18n/useFormat';
+import { Grid } from '../layout/Grid';
+import { StatTile } from '../ui/StatTile';
+
+export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
+  const { t } = useTranslation('records');
+  const { formatNumber } = useFormat();
+  const tiles = [
+    { name: 'created', count: result.created, color: 'accent' },
+    { name: 'updated', count: result.updated, color: 'info' },
+    { name: 'unchanged', count: result.unchanged, color: 'ink' },
+    { name: 'problems', count: result.problems.length, color: 'caution' },
+  ] as const;
+
+  return (
+    <Grid columnCount={useIsWide() ? 4 : 2}>
+      {tiles.map(({ name, count, color }) => (
+        <StatTile
+          key={name}
+          label={t(`import.${name}`)}
+          value={formatNumber(count)}
+          color={count > 0 ? color : 'inkMuted'}
+        />
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,42 @@
+import type { RecordDifference } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinParts } from '../../i18n/joinParts';
+import { BarRow } from '../ui/BarRow';
+import { FieldChange } from './FieldChange';
+
+const ACTIONS = {
+  created: { verb: 'create', color: 'accent', icon: 'plus' },
+  updated: { verb: 'update', color: 'info', icon: 'pen' },
+  removed: { verb: 'delete', color: 'danger', icon: 'minus' },
+} as const;
+
+export function DifferenceRow({
+  difference,
+}: {
+  difference: RecordDifference;
+}): ReactNode {
+  const { t } = useTranslation('records');
+  const { action, recordType, recordName, fields } = difference;
+  const { verb, color, icon } = ACTIONS[action];
+  // The title already names a created or removed record.
+  const listedFields = fields.filter(
+    ({ field }) => action === 'updated' || field !== 'name',
+  );
+
+  return (
+    <BarRow
+      color={color}
+      icon={icon}
+      title={joinParts(t(`write.${verb}_${recordType}`), recordName)}
+    >
+      {listedFields.map(fieldDifference => (
+        <FieldChange
+          key={fieldDifference.field}
+          difference={fieldDifference}
+          action={action}
+        />
+      ))}
+    </BarRow>
+  );
+}

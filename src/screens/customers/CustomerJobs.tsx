@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Customer } from '@spruceline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/layout/Row';
+import { BarRow } from '../../components/ui/BarRow';
+import { Button } from '../../components/ui/Button';
+import { STATUS_STYLES } from '../../components/ui/domainIcons';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
+import { Select } from '../../components/ui/Select';
+import { useJobList } from '../../data/jobs/useJobList';
+import { useDisplayStatus } from '../../hooks/useDisplayStatus';
+import { joinParts } from '../../i18n/joinParts';
+import { useFormat } from '../../i18n/useFormat';
+
+const STATUSES = ['pending', 'completed', 'cancelled'] as const;
+export type JobStatusFilter = (typeof STATUSES)[number];
+
+interface Props {
+  customer: Customer;
+  status: JobStatusFilter;
+  onStatusChange: (status: JobStatusFilter) => void;
+}
+
+export function CustomerJobs({
+  customer,
+  status,
+  onStatusChange,
+}: Props): ReactNode {
+  const { t } = useTranslation(['records', 'common']);
+  const { formatDuration, formatNames, formatPlannedStart } = useFormat();
+  const navigation = useNavigation();
+  const getDisplayStatus = useDisplayStatus();
+  const jobs = useJobList({
+    customerId: customer.id,
+    status,
+    order: status === 'pending' ? 'asc' : 'desc',
+  });
+  const firstSite = customer.sites.find(site => !site.archived);
+
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Select
+          compact
+          label={t('list.status')}
+          options={STATUSES.map(value => ({
+            value,
+            label: t(`jobs.filter.${value}`),
+          }))}
+          value={status}
+          onChange={onStatusChange}
+        />
+        {customer.active && firstSite && (
+          <Button
+            compact
+            icon="plus"
+            label={t('jobs.plan')}
+            onPress={() =>
+              navigation.navigate('JobEdit', { siteId: firstSite.id })
+            }
+          />
+        )}
+      </Row>
+      <List
+        query={jobs}
+        data={jobs.items}
+        keyExtractor={job => job.id}
+        empty={
+          <EmptyState
+            icon="calendar-days"
+            title={t(`jobs.empty.${status}`)}
+            message={firstSite ? undefined : t('jobs.needsSite')}
+          />
+        }
+        renderItem={({ item: job }) => (
+          <BarRow
+            {...STATUS_STYLES[getDisplayStatus(job)]}
+            title={joinParts(formatPlannedStart(job), job.siteName)}
+            caption={joinParts(
+              t(`common:jobStatus.${getDisplayStatus(job)}`),
+              formatNames(job.workers.map(worker => worker.name)),
+              job.minutes !== null && formatDuration(job.minutes),
+              job.status === 'completed' &&
+                !job.invoiced &&
+                t('card.notInvoiced'),
+            )}
+            numberOfLines={2}
+            onPress={() => navigation.navigate('Report', { jobId: job.id })}
+          />
+        )}
+      />
+    </>
+  );
+}
