@@ -56,7 +56,8 @@ export function TabBar({ tabs, activeIndex, onSelect }: Props): ReactNode {
               aria-label={t(`tabs.${name}`)}
               aria-selected={isActive}
               onPress={() => onSelect(name)}
-              style={styles.tab}
+              // Equal widths, except that a long label may take a little more.
+              style={[styles.tab, { minWidth: `${92 / tabs.length}%` }]}
             >
               <View
                 style={[

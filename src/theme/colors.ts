@@ -17,6 +17,7 @@ export const LIGHT_COLORS = {
   info: '#0066da',
   track: '#d4d4d4',
   ripple: 'rgba(0, 0, 0, 0.12)',
+  softRipple: 'rgba(0, 0, 0, 0.05)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   transparent: 'transparent',
 };
@@ -41,5 +42,6 @@ export const DARK_COLORS: Colors = {
   info: '#4d9fff',
   track: '#303030',
   ripple: 'rgba(255, 255, 255, 0.16)',
+  softRipple: 'rgba(255, 255, 255, 0.12)',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };

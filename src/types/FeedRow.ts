@@ -31,5 +31,5 @@ export interface AreaRow {
 export type FeedRow =
   | EventRow
   | AreaRow
-  | { type: 'day'; key: string; date: string }
+  | { type: 'heading'; key: string; date: string; siteName?: string }
   | { type: 'lastVisit'; key: string };

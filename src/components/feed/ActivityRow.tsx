@@ -2,18 +2,15 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/metrics';
 import type { AreaRow, EventRow } from '../../types/FeedRow';
 import { BarRow } from '../ui/BarRow';
 import { Text } from '../ui/Text';
 import { describeArea, describeEvent } from './describeRow';
-import { isLate } from './feedRows';
+import { getLatestEvent, isLate } from './feedRows';
 
 export interface FeedRowHandlers {
-  /** Names the site in each row, for a feed that mixes several. */
-  showsSite: boolean;
   onOpenJob: (jobId: string) => void;
   onToggleArea: (key: string) => void;
 }
@@ -25,7 +22,6 @@ interface Props extends FeedRowHandlers {
 // Rows are rebuilt for every event, so they are compared by value.
 export const ActivityRow = memo(function ActivityRow({
   row,
-  showsSite,
   onOpenJob,
   onToggleArea,
 }: Props): ReactNode {
@@ -33,16 +29,14 @@ export const ActivityRow = memo(function ActivityRow({
   const format = useFormat();
   const isArea = row.type === 'area';
   const isNested = !isArea && row.isNested;
-  const event = isArea ? row.events[0] : row.event;
+  const event = getLatestEvent(row);
   const lateEvent = (isArea ? row.events : [event]).find(isLate);
-  const { caption, ...description } = isArea
+  const description = isArea
     ? describeArea(row, t, format)
     : describeEvent(event, t, format);
-  const namesSite = showsSite && !isNested && event.type !== 'job_completed';
   return (
     <BarRow
       {...description}
-      caption={joinParts(namesSite && event.siteName, caption)}
       trailing={format.formatTimeOn(event.at, row.date)}
       numberOfLines={2}
       aria-expanded={isArea ? row.isExpanded : undefined}

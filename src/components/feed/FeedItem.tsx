@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
@@ -17,10 +18,15 @@ export function FeedItem({
   const colors = useColors();
   const { formatDay } = useFormat();
   switch (row.type) {
-    case 'day':
+    case 'heading':
       return (
-        <Text variant="caption" headingLevel={2} style={styles.label}>
-          {formatDay(row.date, 'long')}
+        <Text
+          variant="caption"
+          headingLevel={2}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {joinParts(formatDay(row.date, 'long'), row.siteName)}
         </Text>
       );
     case 'lastVisit':

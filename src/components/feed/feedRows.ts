@@ -14,6 +14,8 @@ interface RowOptions {
   toDate: (instant: string) => string;
   expandedKeys: readonly string[];
   lastVisitSeq: number | null;
+  /** Starts a heading at each change of site too, for a feed that mixes several. */
+  showsSite: boolean;
 }
 
 interface Entry {
@@ -25,6 +27,10 @@ interface Entry {
 
 export function isLate(event: ActivityEvent): boolean {
   return isReceivedLate(event.at, event.receivedAt);
+}
+
+export function getLatestEvent(row: EventRow | AreaRow): ActivityEvent {
+  return row.type === 'area' ? row.events[0] : row.event;
 }
 
 /** A wrong device clock must not pin a row to the top or bury it. */
@@ -127,6 +133,8 @@ export function buildFeedRows(
     .filter(entry => entry.seq > (options.lastVisitSeq ?? Infinity))
     .at(-1);
 
+  const getSiteName = (row: Entry['row']): string | undefined =>
+    options.showsSite ? getLatestEvent(row).siteName : undefined;
   const rows: FeedRow[] = [];
   entries.forEach(({ row }, index) => {
     const previousEntry = entries[index - 1];
@@ -134,8 +142,12 @@ export function buildFeedRows(
     if (previousEntry && previousEntry === lastUnseenEntry) {
       rows.push({ type: 'lastVisit', key: 'lastVisit' });
     }
-    if (date !== previousEntry?.row.date) {
-      rows.push({ type: 'day', key: date, date });
+    const siteName = getSiteName(row);
+    if (
+      date !== previousEntry?.row.date ||
+      siteName !== getSiteName(previousEntry.row)
+    ) {
+      rows.push({ type: 'heading', key: `heading/${row.key}`, date, siteName });
     }
     rows.push(row);
     if (row.type === 'area' && row.isExpanded) {

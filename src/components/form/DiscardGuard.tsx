@@ -3,8 +3,9 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/DeviceContext';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface Props {
@@ -18,6 +19,11 @@ export function DiscardGuard({ hasChanges }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const { guardUnload } = useDevice();
+  useEffect(
+    () => (hasChanges ? guardUnload?.() : undefined),
+    [hasChanges, guardUnload],
+  );
   return (
     blockedAction && (
       <ConfirmDialog

@@ -6,6 +6,8 @@ import {
 } from 'react';
 import { Translation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Device } from '../../device/Device';
+import { DeviceContext } from '../../device/DeviceContext';
 import { EmptyState } from '../ui/EmptyState';
 
 interface State {
@@ -14,6 +16,7 @@ interface State {
 
 /** Waits for lazily loaded code and strings, and offers Retry if loading or rendering throws. */
 export class LoadBoundary extends Component<PropsWithChildren, State> {
+  static override contextType = DeviceContext;
   override state: State = { hasFailed: false };
 
   static getDerivedStateFromError(): State {
@@ -28,6 +31,12 @@ export class LoadBoundary extends Component<PropsWithChildren, State> {
     );
   }
 
+  private retry(): void {
+    // A browser caches a failed import until the page is reloaded.
+    (this.context as Device).reloadApp?.();
+    this.setState({ hasFailed: false });
+  }
+
   private renderFailure(): ReactNode {
     return (
       <Translation>
@@ -39,7 +48,7 @@ export class LoadBoundary extends Component<PropsWithChildren, State> {
               message={t('state.crashMessage')}
               action={{
                 label: t('actions.retry'),
-                onPress: () => this.setState({ hasFailed: false }),
+                onPress: () => this.retry(),
               }}
             />
           </View>

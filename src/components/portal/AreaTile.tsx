@@ -14,13 +14,20 @@ interface Props {
   /** The tasks of one area; at least one. */
   tasks: TaskEntry[];
   showsPendingTasks: boolean;
+  /** Puts the bar beside the name instead of under it. */
+  isSingleLine: boolean;
 }
 
-export function AreaTile({ tasks, showsPendingTasks }: Props): ReactNode {
+export function AreaTile({
+  tasks,
+  showsPendingTasks,
+  isSingleLine,
+}: Props): ReactNode {
   const colors = useColors();
   const { areaName, areaType } = tasks[0] as TaskEntry;
   const pendingTasks = tasks.filter(task => !task.done);
   const doneCount = tasks.length - pendingTasks.length;
+  const bar = <ProgressBar value={doneCount} max={tasks.length} />;
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors.surface }]}>
       <Row>
@@ -32,9 +39,14 @@ export function AreaTile({ tasks, showsPendingTasks }: Props): ReactNode {
         <Text variant="label" numberOfLines={2} style={styles.fill}>
           {areaName}
         </Text>
-        <Text variant="caption">{`${doneCount}/${tasks.length}`}</Text>
+        {isSingleLine && <View style={styles.shortBar}>{bar}</View>}
+        <Text
+          variant="caption"
+          align="right"
+          style={styles.count}
+        >{`${doneCount}/${tasks.length}`}</Text>
       </Row>
-      <ProgressBar value={doneCount} max={tasks.length} />
+      {!isSingleLine && bar}
       {showsPendingTasks &&
         pendingTasks.map(task => (
           <Row key={task.id} align="flex-start">
@@ -61,6 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   fill: { flex: 1 },
+  shortBar: { width: '22%' },
+  count: { minWidth: 24 },
   bullet: {
     width: 10,
     height: 10,

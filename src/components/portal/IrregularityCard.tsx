@@ -37,9 +37,9 @@ export function IrregularityCard({
         title={title}
         headingLevel={2}
         caption={joinParts(
-          irregularity.siteName,
           formatDateTime(irregularity.at),
           irregularity.reportedByName,
+          irregularity.siteName,
         )}
         trailing={<SeverityBadge severity={irregularity.severity} />}
       />

@@ -66,6 +66,7 @@ export const RunningJobCard = memo(function RunningJobCard({
           <AreaTile
             key={areaId}
             tasks={tasks}
+            isSingleLine={columnCount === 1}
             showsPendingTasks={showsPendingTasks}
           />
         ))}

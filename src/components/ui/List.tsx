@@ -13,6 +13,7 @@ import { Skeleton } from './Skeleton';
 
 interface ListQuery extends QueryStatus {
   hasMore?: boolean;
+  isLoadingMore?: boolean;
   loadMore?: () => unknown;
 }
 
@@ -62,12 +63,14 @@ export function List<Item>({
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          {hasMore &&
-            (query?.error ? (
-              <ErrorState compact error={query.error} onRetry={loadMore} />
-            ) : (
-              <Skeleton count={1} />
-            ))}
+          {query?.isLoadingMore ? (
+            <Skeleton count={1} />
+          ) : (
+            hasMore &&
+            Boolean(query?.error) && (
+              <ErrorState compact error={query?.error} onRetry={loadMore} />
+            )
+          )}
         </View>
       }
       {...listProps}

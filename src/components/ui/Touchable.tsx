@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -40,7 +41,8 @@ export function Touchable({
       {...pressableProps}
       role={role}
       onPress={() => onPress()}
-      rippleColor={colors.ripple}
+      // A browser derives the lasting hover tint from it, under which text must keep its contrast.
+      rippleColor={Platform.OS === 'web' ? colors.softRipple : colors.ripple}
       underlayColor={colors.ripple}
       style={[styles.clip, style]}
     >

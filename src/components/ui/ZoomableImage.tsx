@@ -70,7 +70,8 @@ export function ZoomableImage({
         style={frameStyle}
       >
         <Image
-          alt={label}
+          accessible
+          aria-label={label}
           source={source}
           resizeMode={kind === 'photo' ? 'cover' : 'contain'}
           onError={() => setFailedSource(source)}
@@ -94,7 +95,8 @@ export function ZoomableImage({
             />
           </View>
           <Image
-            alt={label}
+            accessible
+            aria-label={label}
             source={source}
             resizeMode="contain"
             style={imageStyle}

@@ -61,7 +61,11 @@ export function FeedList({
     shownSeq,
     useIsVisible(),
   );
-  const { rows, toggleArea } = useFeedRows(shownEvents, lastVisitSeq);
+  const { rows, toggleArea } = useFeedRows(
+    shownEvents,
+    showsSite,
+    lastVisitSeq,
+  );
   const newCount = selectStandingEvents(
     feed.items.filter(event => event.seq > (seenSeq ?? Infinity)),
   ).length;
@@ -73,12 +77,12 @@ export function FeedList({
     ({ item }) => (
       <FeedItem
         row={item}
-        showsSite={showsSite}
+
         onOpenJob={openJob}
         onToggleArea={toggleArea}
       />
     ),
-    [showsSite, openJob, toggleArea],
+    [openJob, toggleArea],
   );
 
   return (

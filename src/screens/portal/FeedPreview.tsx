@@ -26,7 +26,7 @@ export function FeedPreview({ filter, showsSite }: Props): ReactNode {
   const navigation = useNavigation();
   const openJob = useOpenJob();
   const feed = useFeed(filter);
-  const { rows } = useFeedRows(feed.items, null);
+  const { rows } = useFeedRows(feed.items, showsSite);
   const { siteId, kind } = filter;
   const openFeed = useCallback(
     () =>
@@ -63,12 +63,12 @@ export function FeedPreview({ filter, showsSite }: Props): ReactNode {
       >
         {dropRightWhile(
           rows.slice(0, PREVIEW_ROW_COUNT),
-          row => row.type === 'day',
+          row => row.type === 'heading',
         ).map(row => (
           <FeedItem
             key={row.key}
             row={row}
-            showsSite={showsSite}
+
             onOpenJob={openJob}
             onToggleArea={openFeed}
           />

@@ -82,10 +82,13 @@ export function LiveScreen({
       <Screen
         title={title}
         subtitle={subtitle}
-        actions={<LiveBadge />}
+
         onRefresh={refetch}
       >
-        {siteFilter}
+        <Row wrap justify="space-between" style={styles.toolbar}>
+          <LiveBadge />
+          {siteFilter}
+        </Row>
         {cards}
       </Screen>
     );
@@ -132,6 +135,7 @@ export function LiveScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toolbar: { minHeight: SIZE.touch },
   cards: { paddingRight: SPACE.md, paddingBottom: SPACE.xxl },
   feed: { width: '36%', minWidth: 340, marginBottom: SPACE.xxl },
   feedBody: { flex: 1, padding: 0 },

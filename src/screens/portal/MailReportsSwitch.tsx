@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useToast } from '../../components/ui/useToast';
+import { useProfile } from '../../data/account/useProfile';
 import { useSession } from '../../data/account/useSession';
-import { useMailReports } from '../../data/portal/useMailReports';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useSaveAction } from '../../hooks/useSaveAction';
 
 export function MailReportsSwitch(): ReactNode {
   const { t } = useTranslation('portal');
-  const { user, server } = useSession();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const { isEnabled, setEnabled } = useMailReports();
+  const { server } = useSession();
+  const { user, updateProfile } = useProfile();
+  const save = useSaveAction();
   return (
     <SwitchRow
       icon="envelope"
@@ -21,13 +19,9 @@ export function MailReportsSwitch(): ReactNode {
           ? t('mail.caption', { email: user.email })
           : t('mail.unavailable')
       }
-      value={isEnabled}
-      disabled={!server.canSendMail && !isEnabled}
-      onChange={value =>
-        setEnabled(value).catch(error =>
-          showToast(getErrorMessage(error), { isError: true }),
-        )
-      }
+      value={user.mailReports}
+      disabled={!server.canSendMail && !user.mailReports}
+      onChange={mailReports => save(() => updateProfile({ mailReports }))}
     />
   );
 }

@@ -10,6 +10,7 @@ import { PillTabs } from '../../components/ui/PillTabs';
 import { useSession } from '../../data/account/useSession';
 import { useSiteOptions } from '../../data/portal/useLiveOverview';
 import { useSiteIrregularities } from '../../data/portal/useSiteIrregularities';
+import { useIsWide } from '../../hooks/useIsWide';
 import type { TabScreenProps } from '../../types/routes/params';
 import { ServerImage } from '../shared/ServerImage';
 import { PhoneLiveBadge } from './PhoneLiveBadge';
@@ -25,6 +26,7 @@ export function PortalIrregularitiesScreen({
 }: TabScreenProps<'PortalIrregularities'>): ReactNode {
   const { t } = useTranslation(['portal', 'common']);
   const { company } = useSession();
+  const isWide = useIsWide();
   const openJob = useOpenJob();
   const sites = useSiteOptions();
   const status = params?.status === 'resolved' ? 'resolved' : 'open';
@@ -36,7 +38,7 @@ export function PortalIrregularitiesScreen({
   return (
     <Screen
       title={t('common:tabs.PortalIrregularities')}
-      subtitle={t('irregularities.subtitle')}
+      subtitle={isWide ? t('irregularities.subtitle') : undefined}
       scroll={false}
       actions={<PhoneLiveBadge />}
       toolbar={

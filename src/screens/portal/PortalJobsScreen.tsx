@@ -138,7 +138,7 @@ export function PortalJobsScreen({
             value={status}
             onChange={value => setFilter({ status: value })}
           />
-          <Row wrap style={styles.filters}>
+          <Row style={styles.filters}>
             <SiteFilter
               sites={sites}
               siteId={siteId}
@@ -148,6 +148,7 @@ export function PortalJobsScreen({
               compact
               label={t('filter.period')}
               value={range}
+              style={styles.filters}
               onChange={setFilter}
               onClear={() => setFilter(NO_RANGE)}
             />
@@ -180,6 +181,6 @@ export function PortalJobsScreen({
 }
 
 const styles = StyleSheet.create({
-  filters: { flexShrink: 1 },
+  filters: { flexShrink: 1, maxWidth: '100%' },
   mailSwitch: { paddingBottom: SPACE.lg },
 });

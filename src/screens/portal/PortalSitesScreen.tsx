@@ -6,6 +6,7 @@ import { SiteOverviewCard } from '../../components/portal/SiteOverviewCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useSession } from '../../data/account/useSession';
 import { useSiteOverviews } from '../../data/portal/useSiteOverviews';
+import { useIsWide } from '../../hooks/useIsWide';
 import { PhoneLiveBadge } from './PhoneLiveBadge';
 import { ProofDialog } from './ProofDialog';
 import { useOpenJob } from './useOpenJob';
@@ -13,13 +14,14 @@ import { useOpenJob } from './useOpenJob';
 export function PortalSitesScreen(): ReactNode {
   const { t } = useTranslation(['portal', 'common']);
   const { company } = useSession();
+  const isWide = useIsWide();
   const openJob = useOpenJob();
   const sites = useSiteOverviews();
   const [proofSiteId, setProofSiteId] = useState<string>();
   return (
     <Screen
       title={t('common:tabs.PortalSites')}
-      subtitle={t('sites.subtitle')}
+      subtitle={isWide ? t('sites.subtitle') : undefined}
       scroll={false}
       actions={<PhoneLiveBadge />}
     >

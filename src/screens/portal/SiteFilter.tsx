@@ -35,5 +35,5 @@ export function SiteFilter({ sites, siteId, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filter: { alignSelf: 'flex-start', maxWidth: 280 },
+  filter: { flexShrink: 1, maxWidth: 280 },
 });

@@ -11,14 +11,21 @@ interface FeedRows {
 
 export function useFeedRows(
   events: readonly ActivityEvent[],
-  lastVisitSeq: number | null,
+  showsSite: boolean,
+  lastVisitSeq: number | null = null,
 ): FeedRows {
   const { toDate } = useFormat();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   return {
     rows: useMemo(
-      () => buildFeedRows(events, { toDate, expandedKeys, lastVisitSeq }),
-      [events, toDate, expandedKeys, lastVisitSeq],
+      () =>
+        buildFeedRows(events, {
+          toDate,
+          expandedKeys,
+          showsSite,
+          lastVisitSeq,
+        }),
+      [events, toDate, expandedKeys, showsSite, lastVisitSeq],
     ),
     toggleArea: useCallback(
       key => setExpandedKeys(keys => xor(keys, [key])),
