@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { languageSchema } from '../accounts/records';
 import { csvQuerySchema } from '../common/csv';
 import { dateOrderCheck, dateSchema, idSchema } from '../common/fields';
 import { reportRangeCheck } from './periods';
@@ -16,9 +17,11 @@ export const minutesQuerySchema = z
   .check(dateOrderCheck, reportRangeCheck);
 export type MinutesQuery = z.infer<typeof minutesQuerySchema>;
 
-export const minutesCsvQuerySchema = minutesQuerySchema.safeExtend(
-  csvQuerySchema.shape,
-);
+export const minutesCsvQuerySchema = minutesQuerySchema.safeExtend({
+  ...csvQuerySchema.shape,
+  /** Defaults to the user's language. */
+  language: languageSchema.optional(),
+});
 export type MinutesCsvQuery = z.infer<typeof minutesCsvQuerySchema>;
 
 const minutesTotalSchema = z.object({

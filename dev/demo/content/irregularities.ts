@@ -63,4 +63,40 @@ export const IRREGULARITIES = {
     description: 'Back window was wide open on arrival. Closed and locked it',
     resolutionNote: 'Customer informed. Nothing is missing',
   },
+  blockedSink: {
+    category: 'damage',
+    severity: 'medium',
+    description: 'Sink drains very slowly, so it could not be rinsed',
+    resolutionNote: 'Trap cleared',
+  },
+  brokenLight: {
+    category: 'damage',
+    severity: 'low',
+    description: 'Ceiling light by the entrance flickers',
+    resolutionNote: 'Passed on to the caretaker',
+  },
+  noSoap: {
+    category: 'missing_supplies',
+    severity: 'medium',
+    description: 'Soap refills have run out',
+    resolutionNote: 'Refills dropped off, and the standing order doubled',
+  },
+  alarmCode: {
+    category: 'access_denied',
+    severity: 'low',
+    description: 'Waited ten minutes because the door code had changed',
+    resolutionNote: 'Access notes updated',
+  },
+  partyLeftovers: {
+    category: 'extra_dirt',
+    severity: 'low',
+    description: 'Bottles and pizza boxes left from a leaving party',
+    resolutionNote: 'Cleared within the usual visit',
+  },
+  foundKeys: {
+    category: 'other',
+    severity: 'low',
+    description: 'Found a set of car keys and left them on the front desk',
+    resolutionNote: 'Returned to their owner',
+  },
 } satisfies Record<string, DemoIrregularity>;

@@ -63,7 +63,7 @@ export function createJobScript(
     ),
     irregularity: helpers.maybe(
       () => ({ taskIndex, ...helpers.objectValue(IRREGULARITIES) }),
-      { probability: 0.07 },
+      { probability: 0.04 },
     ),
   };
   if (job.date !== today || site.doneCountToday === undefined) {

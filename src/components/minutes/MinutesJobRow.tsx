@@ -54,7 +54,7 @@ export function MinutesJobRow({ job, onPress }: Props): ReactNode {
               })}
             </Text>
             <Text variant="caption" color={invoiceColor}>
-              {t(job.invoiced ? 'invoiced' : 'notInvoiced')}
+              {t(job.invoiced ? 'invoiced' : 'notInvoicedShort')}
             </Text>
           </View>
         </>

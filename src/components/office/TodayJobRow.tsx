@@ -20,8 +20,9 @@ export function TodayJobRow({ job, now, onPress }: Props): ReactNode {
   const { formatClockTime, formatTimeAgo, formatTimeOn, today } = useFormat();
   const { status, doneCount, taskCount, finishedAt, lastEntryAt, startTime } =
     job;
+  const isRunning = status === 'in_progress';
   const firstNames = job.workers.map(({ name }) => name.split(' ')[0]);
-  const needsCare =
+  const hasWarning =
     firstNames.length === 0 ||
     (status === 'completed' && doneCount < taskCount);
 
@@ -42,13 +43,14 @@ export function TodayJobRow({ job, now, onPress }: Props): ReactNode {
           ? t('common:tasks.count', { count: taskCount })
           : t('common:tasks.fraction', { done: doneCount, total: taskCount }),
         firstNames.join(', ') || t('home.noWorker'),
+        isRunning && formatLatestTime(),
       )}
-      color={needsCare ? 'caution' : STATUS_STYLES[status].color}
-      trailing={formatLatestTime()}
+      color={hasWarning ? 'caution' : STATUS_STYLES[status].color}
+      trailing={!isRunning && formatLatestTime()}
       numberOfLines={2}
       onPress={onPress}
     >
-      {status === 'in_progress' && (
+      {isRunning && (
         <View style={styles.progress}>
           <ProgressBar value={doneCount} max={taskCount} />
         </View>

@@ -1,10 +1,16 @@
 import type { Dashboard, FeedEvent } from '@spruceline/contract';
-import { useQueryClient } from '@tanstack/react-query';
-import { updateQueryData } from '../../sync/cache/queryUpdates';
+import { useEffect } from 'react';
+import type { Write } from '../../store/Write';
+import { refreshQueries, updateQueryData } from '../../sync/cache/queryUpdates';
 import { applyEventToSummary } from '../../sync/jobs/jobUpdates';
+import { useUserContext } from '../core/clientContexts';
 import { useFeedEvents } from '../core/useFeedEvents';
 import { useRefreshOnEvents } from '../core/useRefreshOnEvents';
 import { officeKeys } from './officeKeys';
+
+function hasUnsentWrite(writes: readonly Write[]): boolean {
+  return writes.some(write => !write.isConfirmed && !write.failure);
+}
 
 function applyTicks(dashboard: Dashboard, events: FeedEvent[]): Dashboard {
   const runningJobs = dashboard.runningJobs.map(runningJob =>
@@ -23,11 +29,24 @@ function applyTicks(dashboard: Dashboard, events: FeedEvent[]): Dashboard {
 
 /** Keeps the admin's counts, lists and reports current. A tick causes no request. */
 export function useOfficeUpdates(): void {
-  const queryClient = useQueryClient();
+  const { queryClient, outbox } = useUserContext();
   useRefreshOnEvents(officeKeys.all, event => !('task' in event));
   useFeedEvents(events =>
     updateQueryData<Dashboard>(queryClient, officeKeys.dashboard, dashboard =>
       applyTicks(dashboard, events),
     ),
+  );
+
+  // A write to a customer, site or worker changes these queries without a feed event.
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ items }, previous) => {
+        if (hasUnsentWrite(previous.items) && !hasUnsentWrite(items)) {
+          void refreshQueries(
+            queryClient.getQueryCache().findAll({ queryKey: officeKeys.all }),
+          );
+        }
+      }),
+    [outbox, queryClient],
   );
 }

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useListOverlay } from '../core/useOverlay';
 import { usePagedQuery } from '../core/usePagedQuery';
-import type { NewWrite } from '../../store/Write';
+import { usePendingWrites } from '../core/usePendingWrites';
+import { useJobWrites } from '../planning/useJobWrites';
+import { useWorkers } from '../workers/useUsers';
+import { useWorkerActions } from '../workers/useWorkerActions';
 import { officeKeys } from './officeKeys';
 
-type Request = Pick<
-  NewWrite,
-  'kind' | 'method' | 'path' | 'body' | 'recordId' | 'reply' | 'invalidates'
->;
-
-/** Both throw StorageFullError. */
+/** The functions throw StorageFullError. */
 interface ProblemActions {
   dismissProblem(): void;
-  /** Undefined unless one request applies the problem's `remedy`. */
-  applyRemedy?: () => void;
+  /** Has no effect unless `remedy` is a change to the job or the worker. */
+  applyRemedy(): void;
+  /** True while a write in the outbox may be about to change `remedy`. */
+  isRemedyPending: boolean;
 }
 
 /** Includes the dismissed ones, whose work stays on the job. */
@@ -28,80 +28,53 @@ export function useJobProblems(jobId: string): SyncProblem[] {
   return useListOverlay('syncProblems', items);
 }
 
-function createRemedyRequest({
+export function useProblemActions({
+  id,
   remedy,
   job,
   userId,
-}: SyncProblem): Request | undefined {
-  if (remedy === 'reactivate_worker') {
-    return {
-      kind: 'user.update',
-      method: 'PATCH',
-      path: `/users/${userId}`,
-      body: { active: true },
-      recordId: userId,
-      invalidates: [['users']],
-    };
-  }
-  if (remedy === 'reinstate_job' && job) {
-    return {
-      kind: 'job.reinstate',
-      method: 'POST',
-      path: `/jobs/${job.id}/reinstate`,
-      recordId: job.id,
-      reply: 'job',
-    };
-  }
-  if (remedy === 'assign_worker' && job) {
-    const body = { workerIds: [...job.workerIds, userId] };
-    return {
-      kind: 'job.update',
-      method: 'PATCH',
-      path: `/jobs/${job.id}`,
-      body,
-      recordId: job.id,
-      reply: 'job',
-    };
-  }
-  return undefined;
-}
-
-export function useProblemActions(problem: SyncProblem): ProblemActions {
+  userName,
+}: SyncProblem): ProblemActions {
   const { t } = useTranslation('office');
   const enqueueWrite = useEnqueueWrite();
-  const { id } = problem;
-  const remedyRequest = createRemedyRequest(problem);
-
-  function enqueueRequest(
-    { invalidates = [], ...request }: Request,
-    detail: string,
-    fields: Partial<SyncProblem>,
-  ): void {
-    enqueueWrite({
-      ...request,
-      summary: { subject: problem.job?.siteName ?? problem.userName, detail },
-      previews: [{ collection: 'syncProblems', id, action: 'update', fields }],
-      invalidates: [officeKeys.all, ...invalidates],
-    });
-  }
+  const { reinstateJob, updateJob } = useJobWrites();
+  const { updateWorker } = useWorkerActions();
+  const worker = useWorkers().workers.find(user => user.id === userId);
+  const pendingWrites = usePendingWrites(
+    ({ recordId }) => recordId === job?.id || recordId === userId,
+  );
 
   return {
-    dismissProblem: () =>
-      enqueueRequest(
-        {
-          kind: 'syncProblem.dismiss',
-          method: 'POST',
-          path: `/sync-problems/${id}/dismiss`,
-          recordId: id,
+    isRemedyPending: pendingWrites.length > 0,
+    applyRemedy() {
+      if (remedy === 'reinstate_job' && job) {
+        reinstateJob(job);
+      } else if (remedy === 'assign_worker' && job) {
+        updateJob(job, { workerIds: [...job.workerIds, userId] });
+      } else if (remedy === 'reactivate_worker' && worker) {
+        updateWorker(worker, { active: true });
+      }
+    },
+    dismissProblem() {
+      enqueueWrite({
+        kind: 'syncProblem.dismiss',
+        method: 'POST',
+        path: `/sync-problems/${id}/dismiss`,
+        recordId: id,
+        summary: {
+          subject: job?.siteName ?? userName,
+          detail: t('problem.dismissed'),
         },
-        t('problem.dismissed'),
-        { dismissed: true },
-      ),
-    applyRemedy:
-      remedyRequest &&
-      (() =>
-        enqueueRequest(remedyRequest, t('problem.remedyApplied'), {
-          remedy: 'retry_on_device',
-        })),
+        previews: [
+          {
+            collection: 'syncProblems',
+            id,
+            action: 'update',
+            fields: { dismissed: true },
+          },
+        ],
+        invalidates: [officeKeys.all],
+      });
+    },
   };
 }

@@ -15,11 +15,12 @@ export function AttentionJobRow({ job }: { job: JobSummary }): ReactNode {
       title={job.siteName}
       caption={joinParts(
         formatPlannedStart(job),
+        job.minutes !== null && formatDuration(job.minutes),
         formatNames(job.workers.map(worker => worker.name)) ||
           t('home.noWorker'),
       )}
       color="caution"
-      trailing={job.minutes !== null && formatDuration(job.minutes)}
+
       numberOfLines={2}
       onPress={() => navigation.navigate('Report', { jobId: job.id })}
     />

@@ -1,3 +1,4 @@
+import type { JobSummary, SyncProblem } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
@@ -12,6 +13,14 @@ import { AttentionJobRow } from './AttentionJobRow';
 import { AttentionSection } from './AttentionSection';
 import { SyncProblemRow } from './SyncProblemRow';
 
+function renderProblem(problem: SyncProblem): ReactNode {
+  return <SyncProblemRow key={problem.id} showsJob problem={problem} />;
+}
+
+function renderJob(job: JobSummary): ReactNode {
+  return <AttentionJobRow key={job.id} job={job} />;
+}
+
 export function AttentionScreen({
   navigation,
 }: StackScreenProps<'Attention'>): ReactNode {
@@ -19,11 +28,11 @@ export function AttentionScreen({
   const now = useNow();
   const attention = useAttention();
   const { totalCount } = attention;
-  const problemCount =
-    attention.syncProblems.count + attention.failedUploads.count;
-  const hasTwoColumns = problemCount > 0 && problemCount < totalCount;
+  const urgentCount =
+    attention.irregularities.count + attention.syncProblems.count;
+  const hasTwoColumns = urgentCount > 0 && urgentCount < totalCount;
 
-  const jobSections = (
+  const urgentSections = (
     <>
       <AttentionSection
         kind="irregularities"
@@ -42,27 +51,31 @@ export function AttentionScreen({
           />
         )}
       />
-      {(['missingReports', 'timeChecks'] as const).map(kind => (
-        <AttentionSection
-          key={kind}
-          kind={kind}
-          group={attention[kind]}
-          renderItem={job => <AttentionJobRow key={job.id} job={job} />}
-        />
-      ))}
+      <AttentionSection
+        kind="syncProblems"
+        group={attention.syncProblems}
+        renderItem={renderProblem}
+      />
     </>
   );
-  const problemSections = (['syncProblems', 'failedUploads'] as const).map(
-    kind => (
+  const otherSections = (
+    <>
       <AttentionSection
-        key={kind}
-        kind={kind}
-        group={attention[kind]}
-        renderItem={problem => (
-          <SyncProblemRow key={problem.id} showsJob problem={problem} />
-        )}
+        kind="failedUploads"
+        group={attention.failedUploads}
+        renderItem={renderProblem}
       />
-    ),
+      <AttentionSection
+        kind="missingReports"
+        group={attention.missingReports}
+        renderItem={renderJob}
+      />
+      <AttentionSection
+        kind="timeChecks"
+        group={attention.timeChecks}
+        renderItem={renderJob}
+      />
+    </>
   );
 
   return (
@@ -88,11 +101,11 @@ export function AttentionScreen({
         }
       >
         {hasTwoColumns ? (
-          <TwoColumns left={jobSections} right={problemSections} />
+          <TwoColumns left={urgentSections} right={otherSections} />
         ) : (
           <>
-            {jobSections}
-            {problemSections}
+            {urgentSections}
+            {otherSections}
           </>
         )}
       </QueryState>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layout/Row';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { SyncBadge } from '../../components/ui/SyncBadge';
 import { useProblemActions } from '../../data/office/useSyncProblems';
 import { useSaveAction } from '../../hooks/useSaveAction';
 
@@ -17,22 +18,26 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
   const { t } = useTranslation('office');
   const navigation = useNavigation();
   const save = useSaveAction();
-  const { applyRemedy, dismissProblem } = useProblemActions(problem);
+  const { applyRemedy, dismissProblem, isRemedyPending } =
+    useProblemActions(problem);
   const [isConfirming, setIsConfirming] = useState(false);
   const { remedy, job } = problem;
   return (
     <Row wrap>
-      {remedy !== 'none' && remedy !== 'retry_on_device' && (
-        <Button
-          compact
-          label={t(`problem.action.${remedy}`)}
-          onPress={() =>
-            applyRemedy
-              ? save(applyRemedy)
-              : navigation.navigate('Subscription')
-          }
-        />
-      )}
+      {isRemedyPending && <SyncBadge state="pending" />}
+      {!isRemedyPending &&
+        remedy !== 'none' &&
+        remedy !== 'retry_on_device' && (
+          <Button
+            compact
+            label={t(`problem.action.${remedy}`)}
+            onPress={() =>
+              remedy === 'renew_subscription'
+                ? navigation.navigate('Subscription')
+                : save(applyRemedy)
+            }
+          />
+        )}
       {showsJob && job && (
         <Button
           compact

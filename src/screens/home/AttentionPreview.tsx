@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IrregularityRow } from '../../components/office/IrregularityRow';
@@ -11,25 +10,23 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { useAttention } from '../../data/office/useAttention';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
-import { joinParts } from '../../i18n/joinParts';
-import { ATTENTION_ICONS } from '../attention/AttentionSection';
+import { ProblemSummaryRows } from './ProblemSummaryRows';
 
-const MAX_IRREGULARITY_COUNTS = { narrow: 2, wide: 4 };
-const SUMMARIZED_KINDS = [
-  'syncProblems',
-  'failedUploads',
-  'missingReports',
-  'timeChecks',
-] as const;
+const LIMITS_BY_LAYOUT = {
+  narrow: { maxRowCount: 3, maxIrregularityCount: 2 },
+  wide: { maxRowCount: 8, maxIrregularityCount: 4 },
+};
 
-/** The most severe irregularities, and one row for each other kind of problem. */
+/** The most severe irregularities, and a summary of the other problems. */
 export function AttentionPreview(): ReactNode {
   const { t } = useTranslation('office');
   const navigation = useNavigation();
   const now = useNow();
-  const maxCount = MAX_IRREGULARITY_COUNTS[useIsWide() ? 'wide' : 'narrow'];
+  const { maxRowCount, maxIrregularityCount } =
+    LIMITS_BY_LAYOUT[useIsWide() ? 'wide' : 'narrow'];
   const attention = useAttention();
   const { irregularities } = attention;
+  const topIrregularities = irregularities.items.slice(0, maxIrregularityCount);
   return (
     <SectionCard
       title={t('attention.title')}
@@ -50,7 +47,7 @@ export function AttentionPreview(): ReactNode {
         skeleton={<Skeleton count={2} />}
         empty={<BarRow title={t('attention.emptyTitle')} icon="circle-check" />}
       >
-        {irregularities.items.slice(0, maxCount).map(irregularity => (
+        {topIrregularities.map(irregularity => (
           <IrregularityRow
             key={irregularity.id}
             irregularity={irregularity}
@@ -62,30 +59,10 @@ export function AttentionPreview(): ReactNode {
             }
           />
         ))}
-        {SUMMARIZED_KINDS.filter(kind => attention[kind].count > 0).map(
-          kind => {
-            const { count, items } = attention[kind];
-            const subjects = items.map(item =>
-              'siteName' in item
-                ? item.siteName
-                : (item.job?.siteName ?? item.userName),
-            );
-            return (
-              <BarRow
-                key={kind}
-                title={joinParts(
-                  t(`attention.kind.${kind}`),
-                  count > 1 && String(count),
-                )}
-                caption={joinParts(...uniq(subjects))}
-                color="caution"
-                icon={ATTENTION_ICONS[kind]}
-                numberOfLines={1}
-                onPress={() => navigation.navigate('Attention')}
-              />
-            );
-          },
-        )}
+        <ProblemSummaryRows
+          attention={attention}
+          maxRowCount={maxRowCount - topIrregularities.length}
+        />
       </QueryState>
     </SectionCard>
   );

@@ -8,6 +8,7 @@ import { BarRow } from '../../components/ui/BarRow';
 import { Button } from '../../components/ui/Button';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { useCustomers } from '../../data/customers/useCustomers';
+import { useIsWide } from '../../hooks/useIsWide';
 import { SPACE } from '../../theme/metrics';
 
 const STEPS = ['hasCustomer', 'hasSite', 'hasWorker', 'hasJob'] as const;
@@ -18,6 +19,7 @@ export function SetupGuide({ setup }: Pick<Dashboard, 'setup'>): ReactNode {
   const customerId = useCustomers().customers.find(
     customer => customer.active,
   )?.id;
+  const buttonStyle = !useIsWide() && styles.phoneButton;
   const currentStep = STEPS.find(step => !setup[step]);
   const actions = {
     hasCustomer: () => navigation.navigate('CustomerEdit'),
@@ -65,12 +67,14 @@ export function SetupGuide({ setup }: Pick<Dashboard, 'setup'>): ReactNode {
                   icon="plus"
                   label={t(`setup.${step}.action`)}
                   onPress={actions[step]}
+                  style={buttonStyle}
                 />
                 {step === 'hasCustomer' && (
                   <Button
                     compact
                     variant="outline"
                     icon="file-import"
+                    style={buttonStyle}
                     label={t('setup.import')}
                     onPress={() => navigation.navigate('CustomerImport')}
                   />
@@ -85,6 +89,7 @@ export function SetupGuide({ setup }: Pick<Dashboard, 'setup'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  phoneButton: { flexGrow: 1 },
   current: { paddingVertical: SPACE.xs },
   actions: { marginTop: SPACE.md, marginBottom: SPACE.xs },
 });

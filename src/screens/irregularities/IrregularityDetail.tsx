@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlacementContext } from '../../components/layout/PlacementContext';
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/ui/QueryState';
 import { SeverityBadge } from '../../components/ui/SeverityBadge';
@@ -17,7 +18,7 @@ export function IrregularityDetail({
   const { irregularity, ...query } = useIrregularity(irregularityId);
   return (
     <Screen
-      narrow
+      narrow={use(PlacementContext) !== 'pane'}
       title={
         irregularity
           ? t(`common:category.${irregularity.category}`)

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   widePhoto: { width: '42%' },
   wideContent: { flex: 1, justifyContent: 'space-between' },
   text: { padding: SPACE.xs },
-  wideAction: { alignSelf: 'flex-start', minWidth: 200 },
+  wideAction: { alignSelf: 'flex-end', minWidth: 200 },
 });

@@ -1,5 +1,6 @@
 import type { Job } from '@spruceline/contract';
 import type { ReactNode } from 'react';
+import { JobSyncProblems } from '../attention/JobSyncProblems';
 import { InvoiceRow } from '../report/InvoiceRow';
 import { PlanActions } from './PlanActions';
 import { TimeCheckCard } from './TimeCheckCard';
@@ -10,6 +11,7 @@ export function AdminJobActions({ job }: { job: Job }): ReactNode {
       {job.status === 'completed' && <InvoiceRow job={job} />}
       <PlanActions job={job} />
       <TimeCheckCard job={job} />
+      <JobSyncProblems job={job} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useShareDownload } from '../../data/core/useShareDownload';
 import { joinParts } from '../../i18n/joinParts';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useFilterLabels } from './useFilterLabels';
 
 const EXPORT_KINDS = ['minutes', 'jobs', 'timesheet'] as const;
@@ -24,6 +25,7 @@ export function ExportButton({ filter, disabled }: Props): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const getErrorMessage = useErrorMessage();
   const { names, period } = useFilterLabels(filter);
+  const language = useLanguage();
   const download = useShareDownload();
   const [separator, setSeparator] = useState(useFormat().csvSeparator);
   const [isOpen, setIsOpen] = useState(false);
@@ -80,7 +82,7 @@ export function ExportButton({ filter, disabled }: Props): ReactNode {
               onPress={() =>
                 download.mutate({
                   path,
-                  params: { ...filter, separator },
+                  params: { ...filter, separator, language },
                   fileName,
                   mimeType: 'text/csv',
                 })

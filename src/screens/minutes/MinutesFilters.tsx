@@ -2,8 +2,9 @@ import type { MinutesQuery } from '@spruceline/contract';
 import { isEqual } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../components/layout/Column';
-import { Grid } from '../../components/layout/Grid';
+import { Row } from '../../components/layout/Row';
 import { DateRangeField } from '../../components/ui/DateRangeField';
 import type { MenuOption } from '../../components/ui/Menu';
 import { PillTabs } from '../../components/ui/PillTabs';
@@ -45,6 +46,7 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
     t('filter.allWorkers'),
     useWorkers().workers,
   );
+  const fieldStyle = isWide ? styles.wideField : styles.field;
   const range = { from: filter.from, to: filter.to };
   return (
     <Column gap="sm">
@@ -54,10 +56,11 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
         value={PRESETS.find(preset => isEqual(presetRanges[preset], range))}
         onChange={preset => onChange(presetRanges[preset])}
       />
-      <Grid columnCount={isWide ? 4 : 2} gap={isWide ? 'md' : 'sm'}>
+      <Row wrap gap={isWide ? 'md' : 'sm'}>
         <DateRangeField
           compact
           icon={isWide ? 'calendar-days' : undefined}
+          style={fieldStyle}
           label={t('filter.period')}
           value={range}
           onChange={onChange}
@@ -65,6 +68,7 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
         <Select
           compact
           icon={isWide ? 'address-book' : undefined}
+          style={fieldStyle}
           label={t('filter.customer')}
           options={customerOptions}
           value={filter.customerId}
@@ -73,6 +77,7 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
         <Select
           compact
           icon={isWide ? 'user' : undefined}
+          style={fieldStyle}
           label={t('filter.worker')}
           options={workerOptions}
           value={filter.workerId}
@@ -81,6 +86,7 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
         <Select
           compact
           icon={isWide ? 'file-invoice' : undefined}
+          style={fieldStyle}
           label={t('filter.invoicing')}
           options={[
             { value: undefined, label: t('filter.allJobs') },
@@ -90,7 +96,12 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
           value={filter.invoiced}
           onChange={invoiced => onChange({ invoiced: invoiced?.toString() })}
         />
-      </Grid>
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
+  wideField: { flex: 1 },
+});

@@ -20,10 +20,16 @@ export function MoreScreen(): ReactNode {
     >
       <TwoColumns
         left={
-          <LinkSection
-            title={t('more.work')}
-            names={['attention', 'irregularities', 'templates']}
-          />
+          <>
+            <LinkSection
+              title={t('more.work')}
+              names={['attention', 'irregularities']}
+            />
+            <LinkSection
+              title={t('more.planning')}
+              names={['repeats', 'handOver', 'templates']}
+            />
+          </>
         }
         right={
           <>

@@ -8,6 +8,8 @@ export type LinkName =
   | 'reports'
   | 'attention'
   | 'irregularities'
+  | 'repeats'
+  | 'handOver'
   | 'templates'
   | 'workers'
   | 'loginLog'
@@ -30,6 +32,8 @@ export function useAdminLinks(): Record<
       icon: 'triangle-exclamation',
       onPress: () => navigate('Irregularities'),
     },
+    repeats: { icon: 'repeat', onPress: () => navigate('Repeats') },
+    handOver: { icon: 'people-arrows', onPress: () => navigate('HandOver') },
     templates: { icon: 'list-check', onPress: () => navigate('TaskTemplates') },
     workers: { icon: 'users', onPress: () => navigate('Workers') },
     loginLog: { icon: 'right-to-bracket', onPress: () => navigate('LoginLog') },

@@ -7,6 +7,7 @@ import type {
   MinutesTotal,
   TimeFlag,
 } from '@spruceline/contract';
+import { partition } from 'es-toolkit';
 import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import { getSelectionValues, JOB_SELECTION } from './jobSelection';
@@ -78,9 +79,15 @@ export class MinutesService {
         SELECT_WORKER_MINUTES,
         values,
       );
-      const minutesById = new Map(credits.map(row => [row.id, row.minutes]));
+      const [workers, customerCredits] = partition(
+        credits,
+        row => row.name !== null,
+      );
+      const minutesById = new Map(
+        customerCredits.map(row => [row.id, row.minutes]),
+      );
       return {
-        workers: credits.filter(row => row.name !== null).sort(compareNames),
+        workers: workers.sort(compareNames),
         customers: customers.sort(compareNames).map(customer => ({
           ...customer,
           workerMinutes: minutesById.get(customer.id) ?? 0,

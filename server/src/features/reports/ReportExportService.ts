@@ -15,10 +15,10 @@ import { MinutesService } from './MinutesService';
 function createExport(
   kind: keyof typeof COLUMNS_BY_EXPORT,
   actor: UserActor,
-  { from, to, separator }: MinutesCsvQuery,
+  { from, to, separator, language = actor.language }: MinutesCsvQuery,
   records: Iterable<Cells> | AsyncIterable<Cells>,
 ): StreamableFile {
-  const t = getExportTranslator(actor.language);
+  const t = getExportTranslator(language);
   const columns = COLUMNS_BY_EXPORT[kind];
   async function* generateRows(): AsyncGenerator<CsvRow> {
     for await (const cells of records) {
@@ -41,7 +41,7 @@ export class ReportExportService {
     actor: UserActor,
     query: MinutesCsvQuery,
   ): Promise<StreamableFile> {
-    const t = getExportTranslator(actor.language);
+    const t = getExportTranslator(query.language ?? actor.language);
     const { workers, customers } = await this.minutesService.getReport(
       actor,
       query,
@@ -60,7 +60,10 @@ export class ReportExportService {
   ): Promise<StreamableFile> {
     const { minutesService } = this;
     const { customers } = await minutesService.getReport(actor, query);
-    const formatJob = createJobFormatter(actor);
+    const formatJob = createJobFormatter(
+      query.language ?? actor.language,
+      actor.timeZone,
+    );
     async function* generateRecords(): AsyncGenerator<Cells> {
       for (const customer of customers) {
         const customerQuery = { ...query, customerId: customer.id };
@@ -83,7 +86,10 @@ export class ReportExportService {
     const { minutesService } = this;
     const { workers, customers } = await minutesService.getReport(actor, query);
     const customersById = keyBy(customers, customer => customer.id);
-    const formatJob = createJobFormatter(actor);
+    const formatJob = createJobFormatter(
+      query.language ?? actor.language,
+      actor.timeZone,
+    );
     async function* generateRecords(): AsyncGenerator<Cells> {
       for (const worker of workers) {
         const workerQuery = { ...query, workerId: worker.id };

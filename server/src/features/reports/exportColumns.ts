@@ -1,6 +1,5 @@
-import type { CustomerTotal } from '@spruceline/contract';
+import type { CustomerTotal, Language } from '@spruceline/contract';
 import { round } from 'es-toolkit';
-import type { UserActor } from '../../db/Actor';
 import type { CsvRow } from '../../http/csvResponse';
 import { formatCsvInstant } from '../../http/formatCsvInstant';
 import { getZoneOffsets } from '../accounts/zoneOffsets';
@@ -34,11 +33,10 @@ export function toHours(minutes: number): number {
   return round(minutes / 60, 2);
 }
 
-/** Formats in the language of `actor` and the time zone of their company. */
-export function createJobFormatter({
-  language,
-  timeZone,
-}: UserActor): JobFormatter {
+export function createJobFormatter(
+  language: Language,
+  timeZone: string,
+): JobFormatter {
   const t = getExportTranslator(language);
   const [yes, no] = [t('yes'), t('no')];
   const zoneOffsets = getZoneOffsets(timeZone);
