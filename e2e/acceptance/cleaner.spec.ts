@@ -21,7 +21,9 @@ test('4. Starting a job with GPS on', async ({ company, openApp }) => {
   await pressStart(page);
 
   await expect(page.getByRole('main').getByText('In progress')).toBeVisible();
-  await expect(page.getByText(/^Started .*\d\d:\d\d · 12 Quay Street$/)).toBeVisible();
+  await expect(
+    page.getByText(/^Started .*\d\d:\d\d · 12 Quay Street$/),
+  ).toBeVisible();
   expect(await getJob(company.admin, job)).toMatchObject({
     status: 'in_progress',
     address: '12 Quay Street',
@@ -30,15 +32,25 @@ test('4. Starting a job with GPS on', async ({ company, openApp }) => {
 
 test('5. GPS permission denied', async ({ company, openApp }) => {
   const job = await planJob(company);
-  const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run`, gps: 'denied' });
+  const page = await openApp(company.cleanerA, {
+    path: `jobs/${job.id}/run`,
+    gps: 'denied',
+  });
   await expect(page.getByText('Location is off')).toBeVisible();
   await pressStart(page);
   await getTask(page, 'Wipe worktops').click();
 
-  await expect(getTask(page, 'Wipe worktops')).toContainText(/\d\d:\d\d · Address unavailable/);
+  await expect(getTask(page, 'Wipe worktops')).toContainText(
+    /\d\d:\d\d · Address unavailable/,
+  );
   await expect
     .poll(async () => (await getJob(company.admin, job)).tasks[0])
-    .toMatchObject({ done: true, doneAt: expect.any(String), lat: null, address: null });
+    .toMatchObject({
+      done: true,
+      doneAt: expect.any(String),
+      lat: null,
+      address: null,
+    });
 });
 
 test('6. Airplane mode', async ({ company, openApp }) => {
@@ -63,7 +75,11 @@ test('6. Airplane mode', async ({ company, openApp }) => {
   const adminPage = await openApp(company.admin, { path: `jobs/${job.id}` });
   const report = adminPage.getByRole('main');
   await expect(report.getByText('Completed', { exact: true })).toBeVisible();
-  await expect(report.getByRole('button', { name: 'Signature of Maya Okafor' }).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(
+    report
+      .getByRole('button', { name: 'Signature of Maya Okafor' })
+      .locator('img'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('7. Empty signature pad', async ({ company, openApp }) => {
@@ -74,7 +90,9 @@ test('7. Empty signature pad', async ({ company, openApp }) => {
   await page.getByLabel("Signer's name").fill('Maya Okafor');
   await pressButton(page, 'Confirm');
 
-  await expect(page.getByRole('alert')).toHaveText('Sign in the white box first.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Sign in the white box first.',
+  );
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
   await expect(page.getByRole('main').getByText('In progress')).toBeVisible();
@@ -83,8 +101,10 @@ test('7. Empty signature pad', async ({ company, openApp }) => {
 
 test('9. Irregularity reporting', async ({ company, openApp }) => {
   const job = await createStartedJob(company);
-  const adminPage = await openApp(company.admin);
-  const openCount = adminPage.getByRole('button', { name: /^Open irregularities: / });
+  const adminPage = await openApp(company.admin, { viewport: 'desktop' });
+  const openCount = adminPage.getByRole('button', {
+    name: /^Open irregularities: /,
+  });
   await expect(openCount).toHaveAccessibleName('Open irregularities: 0');
 
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });

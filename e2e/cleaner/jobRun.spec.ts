@@ -9,7 +9,10 @@ import {
 import { getTask, pressButton, pressStart } from '../support/cleanerActions';
 import { expect, test } from '../support/fixtures';
 
-test('Today follows an assignment and a cancellation without a refresh', async ({ company, openApp }) => {
+test('Today follows an assignment and a cancellation without a refresh', async ({
+  company,
+  openApp,
+}) => {
   const page = await openApp(company.cleanerA);
   await expect(page.getByText('No jobs today')).toBeVisible();
   const jobCard = page.getByRole('button', { name: 'Harbour House' });
@@ -20,9 +23,14 @@ test('Today follows an assignment and a cancellation without a refresh', async (
   await expect(jobCard).toContainText('Cancelled');
 });
 
-test("a partner's tick appears with their name", async ({ company, openApp }) => {
+test("a partner's tick appears with their name", async ({
+  company,
+  openApp,
+}) => {
   const { cleanerA, cleanerB } = company;
-  const job = await createStartedJob(company, { workerIds: [cleanerA.id, cleanerB.id] });
+  const job = await createStartedJob(company, {
+    workerIds: [cleanerA.id, cleanerB.id],
+  });
   const page = await openApp(cleanerA, { path: `jobs/${job.id}/run` });
   await expect(getTask(page, 'Wipe worktops')).not.toBeChecked();
   await tickTask(cleanerB, job);
@@ -35,7 +43,9 @@ test('an open job that is reassigned says so', async ({ company, openApp }) => {
   const job = await planJob(company);
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });
   await expect(page.getByText('Alarm code 4711')).toBeVisible();
-  await company.admin.patch(`/jobs/${job.id}`, { workerIds: [company.cleanerB.id] });
+  await company.admin.patch(`/jobs/${job.id}`, {
+    workerIds: [company.cleanerB.id],
+  });
 
   await expect(page.getByText('This job is not on your list')).toBeVisible();
   await expect(page.getByText('Alarm code 4711')).toHaveCount(0);
@@ -51,7 +61,10 @@ test('the Space key ticks a task', async ({ company, openApp }) => {
 
 test('ticking moves no row', async ({ company, openApp }) => {
   const job = await createStartedJob(company);
-  const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run`, gps: company.customerX.site });
+  const page = await openApp(company.cleanerA, {
+    path: `jobs/${job.id}/run`,
+    gps: company.customerX.site,
+  });
   await getTask(page, 'Clean basins').click();
   const expected = await getTask(page, 'Mop floor').boundingBox();
   await page.context().setOffline(true);
@@ -62,9 +75,16 @@ test('ticking moves no row', async ({ company, openApp }) => {
   expect(await getTask(page, 'Mop floor').boundingBox()).toEqual(expected);
 });
 
-test('a job of 1,000 tasks renders only the rows near the viewport', async ({ company, openApp }) => {
+test('a job of 1,000 tasks renders only the rows near the viewport', async ({
+  company,
+  openApp,
+}) => {
   const areaId = company.customerX.areas[0].id;
-  const tasks = Array.from({ length: 1000 }, (_, index) => ({ id: randomUUID(), areaId, label: `Desk ${index + 1}.` }));
+  const tasks = Array.from({ length: 1000 }, (_, index) => ({
+    id: randomUUID(),
+    areaId,
+    label: `Desk ${index + 1}.`,
+  }));
   const job = await createStartedJob(company, { tasks });
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });
   await getTask(page, 'Desk 1.').hover();
@@ -76,7 +96,10 @@ test('a job of 1,000 tasks renders only the rows near the viewport', async ({ co
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
 });
 
-test('full browser storage shows an error and no tick', async ({ company, openApp }) => {
+test('full browser storage shows an error and no tick', async ({
+  company,
+  openApp,
+}) => {
   const job = await createStartedJob(company);
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });
   await getTask(page, 'Empty bins').waitFor();
@@ -95,7 +118,10 @@ test('full browser storage shows an error and no tick', async ({ company, openAp
   await expect(getTask(page, 'Empty bins')).not.toBeChecked();
 });
 
-test("a start 50 minutes after the last fix does not get that fix's address", async ({ company, openApp }) => {
+test("a start 50 minutes after the last fix does not get that fix's address", async ({
+  company,
+  openApp,
+}) => {
   await planJob(company);
   const secondJob = await planJob(company, { customer: company.customerY });
   const page = await openApp(company.cleanerA, { gps: company.customerX.site });
@@ -112,13 +138,20 @@ test("a start 50 minutes after the last fix does not get that fix's address", as
   await expect
     .poll(() => getJob(company.admin, secondJob))
     .toMatchObject({ status: 'in_progress', startLat: null, address: null });
-  await expect(page.getByText(/^Started .* Address unavailable$/)).toBeVisible();
+  await expect(
+    page.getByText(/^Started .* Address unavailable$/),
+  ).toBeVisible();
 });
 
-test('History opens the report of a completed job', async ({ company, openApp }) => {
+test('History opens the report of a completed job', async ({
+  company,
+  openApp,
+}) => {
   await createCompletedJob(company);
   const page = await openApp(company.cleanerA, { path: 'history' });
   await page.getByRole('button', { name: 'Harbour House' }).click();
 
-  await expect(page.getByRole('button', { name: 'Share as PDF' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Share as PDF' }),
+  ).toBeVisible();
 });

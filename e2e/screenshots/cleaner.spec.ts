@@ -1,12 +1,25 @@
 import { HOUR_MS } from '@spruceline/contract';
-import { createImage, planJob } from '../../server/test/support/jobFixture';
-import { choosePhoto, drawWithMouse, fillIrregularity, pressButton } from '../support/cleanerActions';
+import { drawPhoto } from '../../dev/demo/images/drawPhoto';
+import { planJob } from '../../server/test/support/jobFixture';
+import {
+  choosePhoto,
+  drawWithMouse,
+  fillIrregularity,
+  pressButton,
+} from '../support/cleanerActions';
 import { captureScreen, test } from '../support/fixtures';
 import { createCleanerScenario, recordWork } from './cleanerScenario';
 
-test('cleaner: a job from Today to the signature', async ({ company, backend, openApp }) => {
+test('cleaner: a job from Today to the signature', async ({
+  company,
+  backend,
+  openApp,
+}) => {
   await createCleanerScenario(company, backend);
-  const page = await openApp(company.cleanerA, { path: 'history', gps: company.customerX.site });
+  const page = await openApp(company.cleanerA, {
+    path: 'history',
+    gps: company.customerX.site,
+  });
   await page.getByText('Time worked').waitFor();
   await captureScreen(page, 'cleaner/history');
 
@@ -21,7 +34,7 @@ test('cleaner: a job from Today to the signature', async ({ company, backend, op
   await captureScreen(page, 'cleaner/job-run');
 
   await fillIrregularity(page, 'The tap on the left basin is leaking.');
-  await choosePhoto(page, await createImage(800, 600).jpeg().toBuffer());
+  await choosePhoto(page, await drawPhoto('leakingTap'));
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await captureScreen(page, 'cleaner/irregularity');
   await pressButton(page, 'Send');
@@ -30,7 +43,9 @@ test('cleaner: a job from Today to the signature', async ({ company, backend, op
   await pressButton(page, 'Finish');
   await captureScreen(page, 'cleaner/finish', { viewports: ['phone'] });
   await pressButton(page, 'Finish anyway');
-  await captureScreen(page, 'cleaner/signature-empty', { viewports: ['phone'] });
+  await captureScreen(page, 'cleaner/signature-empty', {
+    viewports: ['phone'],
+  });
   await pressButton(page, 'Maya Okafor');
   await drawWithMouse(page);
   await captureScreen(page, 'cleaner/signature');
@@ -50,13 +65,23 @@ test('cleaner: empty day and late finish', async ({ company, openApp }) => {
   await captureScreen(page, 'cleaner/finish-time', { viewports: ['phone'] });
 });
 
-test('cleaner: German at 320 px with a long name and no location', async ({ company, backend, openApp }) => {
+test('cleaner: German at 320 px with a long name and no location', async ({
+  company,
+  backend,
+  openApp,
+}) => {
   await backend.querySql('UPDATE sites SET name = $1 WHERE id = $2', [
     'Verwaltungsgebäude der Norddeutschen Binnenschifffahrtsgesellschaft, Hinterhaus, drittes Obergeschoss und Konferenzetage',
     company.customerX.site.id,
   ]);
-  const { runningJob, scheduledJob } = await createCleanerScenario(company, backend);
-  const page = await openApp(company.cleanerA, { locale: 'de-DE', viewport: 'narrow' });
+  const { runningJob, scheduledJob } = await createCleanerScenario(
+    company,
+    backend,
+  );
+  const page = await openApp(company.cleanerA, {
+    locale: 'de-DE',
+    viewport: 'narrow',
+  });
   const heading = page.getByRole('heading', { level: 1 });
   await heading.waitFor();
 
@@ -70,6 +95,9 @@ test('cleaner: German at 320 px with a long name and no location', async ({ comp
   })) {
     await page.goto(path);
     await heading.waitFor();
-    await captureScreen(page, `cleaner/de-${name}`, { viewports: ['narrow'], colorSchemes: ['light'] });
+    await captureScreen(page, `cleaner/de-${name}`, {
+      viewports: ['narrow'],
+      colorSchemes: ['light'],
+    });
   }
 });

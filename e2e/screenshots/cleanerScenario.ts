@@ -12,7 +12,12 @@ const EXTRA_AREAS = [
   {
     name: 'Conference room',
     type: 'conference_room',
-    defaultTasks: ['Clear cups', 'Clean whiteboard', 'Wipe table and chairs', 'Vacuum carpet'],
+    defaultTasks: [
+      'Clear cups',
+      'Clean whiteboard',
+      'Wipe table and chairs',
+      'Vacuum carpet',
+    ],
   },
   {
     name: 'Open office',
@@ -35,13 +40,22 @@ async function addAreas(company, backend) {
 }
 
 /** Ticks `tickCount` tasks, 6 minutes apart, and completes the job if none is left. */
-export async function recordWork(cleaner, job, startTime, tickCount = job.tasks.length) {
-  const getStamp = index => ({ at: new Date(startTime + index * 6 * MINUTE_MS).toISOString() });
+export async function recordWork(
+  cleaner,
+  job,
+  startTime,
+  tickCount = job.tasks.length,
+) {
+  const getStamp = index => ({
+    at: new Date(startTime + index * 6 * MINUTE_MS).toISOString(),
+  });
   await startJob(cleaner, job, getStamp(0));
   await changeTasks(
     cleaner,
     job,
-    job.tasks.slice(0, tickCount).map((task, index) => createTick(task, getStamp(index + 1))),
+    job.tasks
+      .slice(0, tickCount)
+      .map((task, index) => createTick(task, getStamp(index + 1))),
   );
   if (tickCount === job.tasks.length) {
     await completeJob(cleaner, job, getStamp(tickCount + 1));
@@ -59,7 +73,11 @@ export async function createCleanerScenario(company, backend) {
       await planJob(company, { date, customer: customerY, startTime: '20:00' }),
     ];
     for (const job of dayOffset < 0 ? jobs : []) {
-      await recordWork(cleanerA, job, Date.parse(`${date}T${job.startTime}+01:00`));
+      await recordWork(
+        cleanerA,
+        job,
+        Date.parse(`${date}T${job.startTime}+01:00`),
+      );
     }
   }
   const completedJob = await planJob(company, { customer: customerY });

@@ -12,17 +12,25 @@ export function pressButton(page: Page, name: string) {
 
 export async function pressStart(page: Page) {
   await pressButton(page, 'Start job');
-  await expect(page.getByRole('button', { name: 'Finish', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Finish', exact: true }),
+  ).toBeVisible();
 }
 
 export async function choosePhoto(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose photo');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 /** Opens the form from Job run and fills it in, without sending it. */
-export async function fillIrregularity(page: Page, description: string, severity = 'High') {
+export async function fillIrregularity(
+  page: Page,
+  description: string,
+  severity = 'High',
+) {
   await pressButton(page, 'Report irregularity');
   await page.getByRole('radio', { name: 'Damage' }).click();
   await page.getByLabel('Description').fill(description);
@@ -45,7 +53,9 @@ export async function getSignaturePoints(page: Page) {
     const angle = progress * 8 * Math.PI;
     const radius = 1 - progress * 0.8;
     return {
-      x: box.x + box.width * (0.15 + 0.7 * progress + 0.07 * radius * Math.sin(angle)),
+      x:
+        box.x +
+        box.width * (0.15 + 0.7 * progress + 0.07 * radius * Math.sin(angle)),
       y: box.y + box.height * (0.7 - 0.25 * radius * (1 - Math.cos(angle))),
     };
   });

@@ -41,12 +41,14 @@ export function HistoryScreen(): ReactNode {
     <Column style={styles.totals}>
       {error && <Notice variant="warning" message={t('history.incomplete')} />}
       {!hasMore && (
-        <Row>
-          <StatTile
-            label={t('history.timeWorked')}
-            value={formatDuration(sumBy(jobs, job => job.minutes ?? 0))}
-            color="accent"
-          />
+        <Row align="stretch">
+          <Row align="stretch" style={styles.time}>
+            <StatTile
+              label={t('history.timeWorked')}
+              value={formatDuration(sumBy(jobs, job => job.minutes ?? 0))}
+              color="accent"
+            />
+          </Row>
           <StatTile
             label={t('history.jobs')}
             value={formatNumber(jobs.length)}
@@ -102,5 +104,6 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  time: { width: '60%' },
   totals: { marginBottom: SPACE.md },
 });

@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   irregularityCategorySchema,
-  severitySchema,
   type JobSummary,
 } from '@spruceline/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonPair } from '../../components/cleaner/ButtonPair';
 import { PhotoField } from '../../components/cleaner/PhotoField';
+import { SeverityField } from '../../components/cleaner/SeverityField';
 import { bindField, bindTextField } from '../../components/form/bindField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Column } from '../../components/layout/Column';
@@ -77,15 +77,7 @@ export function IrregularityForm({ job }: { job: JobSummary }): ReactNode {
           placeholder={t('irregularity.descriptionPlaceholder')}
           {...bindTextField(form, 'description')}
         />
-        <ChoiceChips
-          label={t('irregularity.severity')}
-          hint={t(`irregularity.severityHint.${form.values.severity}`)}
-          options={severitySchema.options.map(value => ({
-            value,
-            label: t(`common:severity.${value}`),
-          }))}
-          {...bindField(form, 'severity')}
-        />
+        <SeverityField {...bindField(form, 'severity')} />
         <PhotoField {...bindField(form, 'photoFileName')} />
       </Column>
       <DiscardGuard hasChanges={!isDraftStored && outcome === null} />

@@ -5,49 +5,79 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { SIZE } from '../../theme/metrics';
+import { SIZE, SPACE } from '../../theme/metrics';
 import { AreaCardSlice } from './AreaCardSlice';
 
 interface Props {
   area: AreaTasks;
   isRunning: boolean;
-  onTickTasks: (taskIds: string[]) => void;
+  userId: string;
+  /** The tasks of the latest "Tick all", in any area. */
+  bulkTickedIds: readonly string[];
+  onSetTasksDone: (taskIds: string[], done: boolean) => void;
 }
 
-export function AreaFooter({ area, isRunning, onTickTasks }: Props): ReactNode {
+export function AreaFooter({
+  area,
+  isRunning,
+  userId,
+  bulkTickedIds,
+  onSetTasksDone,
+}: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   if (!isRunning) {
     return <AreaCardSlice position="bottom" />;
   }
+
   // A task with a reason was left undone on purpose.
-  const openTaskIds = area.tasks
+  const openIds = area.tasks
     .filter(task => !task.done && task.notDoneReason === null)
     .map(task => task.id);
-  const label = t(
-    openTaskIds.length === area.tasks.length ? 'area.tickAll' : 'area.tickRest',
-  );
-
-  // Both states are equally high, so the last tick moves no row.
-  return (
-    <AreaCardSlice position="bottom">
-      {openTaskIds.length > 0 ? (
+  if (openIds.length > 0) {
+    const label = t(
+      openIds.length === area.tasks.length ? 'area.tickAll' : 'area.tickRest',
+    );
+    return (
+      <AreaCardSlice position="bottom">
         <Button
           compact
           variant="text"
           icon="check-double"
           label={label}
           aria-label={`${label}: ${area.areaName}`}
-          onPress={() => onTickTasks(openTaskIds)}
+          onPress={() => onSetTasksDone(openIds, true)}
+          style={styles.tickAll}
         />
-      ) : (
-        <Row justify="center" style={styles.status}>
-          <Text color="inkMuted">{t('area.nothingLeft')}</Text>
-        </Row>
-      )}
+      </AreaCardSlice>
+    );
+  }
+
+  const undoableIds = area.tasks
+    .filter(task => task.doneBy === userId && bulkTickedIds.includes(task.id))
+    .map(task => task.id);
+  return (
+    <AreaCardSlice position="bottom">
+      <Row style={styles.status}>
+        <Text color="inkMuted" style={styles.statusText}>
+          {t('area.nothingLeft')}
+        </Text>
+        {undoableIds.length > 0 && (
+          <Button
+            compact
+            variant="text"
+            label={t('area.undo')}
+            onPress={() => onSetTasksDone(undoableIds, false)}
+          />
+        )}
+      </Row>
     </AreaCardSlice>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: SIZE.touch },
+  // Opposite Undo, so that a double tap does not undo itself.
+  tickAll: { alignSelf: 'flex-start', marginLeft: SPACE.sm },
+  // As high as the button, so that an area's last tick moves no row.
+  status: { minHeight: SIZE.touch, paddingLeft: SPACE.xxl },
+  statusText: { flex: 1 },
 });

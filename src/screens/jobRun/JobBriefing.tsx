@@ -2,18 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Job } from '@spruceline/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column } from '../../components/layout/Column';
 import { PermissionNote } from '../../components/permissions/PermissionNote';
 import { BarRow } from '../../components/ui/BarRow';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { useLocationWatch } from '../../data/location/useLocationWatch';
-import { SPACE } from '../../theme/metrics';
 import { DraftNotice } from '../irregularityForm/DraftNotice';
-import { SiteContactCard, type SiteContactProps } from './SiteContactCard';
 
-interface Props
-  extends SiteContactProps, Pick<Job, 'id' | 'accessNotes' | 'note'> {
+interface Props extends Pick<Job, 'id' | 'status' | 'accessNotes' | 'note'> {
   hasFailedSync: boolean;
 }
 
@@ -24,7 +20,6 @@ export const JobBriefing = memo(function JobBriefing({
   hasFailedSync,
   accessNotes,
   note,
-  ...siteProps
 }: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   const navigation = useNavigation();
@@ -32,7 +27,7 @@ export const JobBriefing = memo(function JobBriefing({
   const { permission } = useLocationWatch(useIsFocused() && isOpen);
 
   return (
-    <Column style={styles.briefing}>
+    <>
       {hasFailedSync && (
         <Notice
           variant="error"
@@ -52,26 +47,15 @@ export const JobBriefing = memo(function JobBriefing({
       <DraftNotice jobId={id} />
       {isOpen && permission === 'denied' && <PermissionNote kind="location" />}
       {accessNotes ? (
-        <BarRow
-          title={t('job.accessNotes')}
-          caption={accessNotes}
-          color="info"
-          icon="key"
-        />
+        <BarRow title={t('job.accessNotes')} color="info" icon="key">
+          <Text>{accessNotes}</Text>
+        </BarRow>
       ) : null}
       {note ? (
-        <BarRow
-          title={t('job.note')}
-          caption={note}
-          color="info"
-          icon="note-sticky"
-        />
+        <BarRow title={t('job.note')} color="info" icon="note-sticky">
+          <Text>{note}</Text>
+        </BarRow>
       ) : null}
-      <SiteContactCard status={status} {...siteProps} />
-    </Column>
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  briefing: { marginBottom: SPACE.md },
 });

@@ -1,7 +1,6 @@
 import type { Job } from '@spruceline/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BarRow } from '../../components/ui/BarRow';
 import {
   CATEGORY_ICONS,
@@ -10,7 +9,6 @@ import {
 import { SectionCard } from '../../components/ui/SectionCard';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
-import { SPACE } from '../../theme/metrics';
 
 export const JobIrregularities = memo(function JobIrregularities({
   irregularities,
@@ -25,7 +23,6 @@ export const JobIrregularities = memo(function JobIrregularities({
       title={t('irregularity.listTitle')}
       icon="triangle-exclamation"
       caption={String(irregularities.length)}
-      style={styles.card}
     >
       {irregularities.map(({ id, category, severity, description, at }) => (
         <BarRow
@@ -42,8 +39,4 @@ export const JobIrregularities = memo(function JobIrregularities({
       ))}
     </SectionCard>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { marginBottom: SPACE.md },
 });

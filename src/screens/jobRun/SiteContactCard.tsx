@@ -1,5 +1,5 @@
 import type { Job } from '@spruceline/contract';
-import { useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarRow } from '../../components/ui/BarRow';
 import { SectionCard } from '../../components/ui/SectionCard';
@@ -7,35 +7,24 @@ import { useSession } from '../../data/account/useSession';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useFormat } from '../../i18n/useFormat';
 
-export type SiteContactProps = Pick<
-  Job,
-  'status' | 'customerName' | 'siteAddress' | 'contact' | 'workers'
->;
+type Props = Pick<Job, 'customerName' | 'siteAddress' | 'contact' | 'workers'>;
 
-export function SiteContactCard({
-  status,
+export const SiteContactCard = memo(function SiteContactCard({
   customerName,
   siteAddress,
   contact,
   workers,
-}: SiteContactProps): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   const { formatNames } = useFormat();
   const { openMap, callPhone } = useExternalLinks();
   const userId = useSession().user.id;
-  const [expandedChoice, setExpandedChoice] = useState<boolean>();
-  const isExpanded = expandedChoice ?? status === 'scheduled';
   const partnerNames = workers
     .filter(worker => worker.id !== userId)
     .map(worker => worker.name);
 
   return (
-    <SectionCard
-      title={t('site.title')}
-      icon="building"
-      expanded={isExpanded}
-      onToggle={() => setExpandedChoice(!isExpanded)}
-    >
+    <SectionCard title={t('site.title')} icon="building">
       <BarRow
         role="link"
         title={customerName}
@@ -63,4 +52,4 @@ export function SiteContactCard({
       )}
     </SectionCard>
   );
-}
+});

@@ -6,13 +6,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/layout/Column';
 import { List } from '../../components/ui/List';
 import { useSession } from '../../data/account/useSession';
 import type { JobView } from '../../data/jobs/jobTypes';
+import { SPACE } from '../../theme/metrics';
 import { AreaFooter } from './AreaFooter';
 import { AreaHeader } from './AreaHeader';
 import { JobBriefing } from './JobBriefing';
 import { JobIrregularities } from './JobIrregularities';
+import { SiteContactCard } from './SiteContactCard';
 import {
   getCompletedAreaIds,
   getItemKey,
@@ -22,13 +26,12 @@ import {
 } from './taskListItems';
 import { TaskPromptDialog } from './TaskPromptDialog';
 import { TaskRow } from './TaskRow';
-import { useTaskHandlers, type TaskPrompt } from './useTaskHandlers';
+import { useTaskHandlers } from './useTaskHandlers';
 
 export function TaskList({ job }: { job: JobView }): ReactNode {
   const { tasks, status } = job;
   const userId = useSession().user.id;
-  const [prompt, setPrompt] = useState<TaskPrompt | null>(null);
-  const handlers = useTaskHandlers(job.id, status, setPrompt);
+  const { handlers, prompt, bulkTickedIds } = useTaskHandlers(job.id, status);
   // Areas never collapse by themselves later: rows would move under the thumb.
   const [collapsedAreaIds, setCollapsedAreaIds] = useState(() =>
     getCompletedAreaIds(tasks),
@@ -68,11 +71,24 @@ export function TaskList({ job }: { job: JobView }): ReactNode {
         <AreaFooter
           area={item.area}
           isRunning={status === 'in_progress'}
-          onTickTasks={handlers.tickTasks}
+          userId={userId}
+          bulkTickedIds={bulkTickedIds}
+          onSetTasksDone={handlers.setTasksDone}
         />
       );
     },
-    [handlers, status, toggleArea, userId],
+    [bulkTickedIds, handlers, status, toggleArea, userId],
+  );
+
+  // After the start, the address makes room for the tasks.
+  const isOnSite = status !== 'scheduled';
+  const siteCard = (
+    <SiteContactCard
+      customerName={job.customerName}
+      siteAddress={job.siteAddress}
+      contact={job.contact}
+      workers={job.workers}
+    />
   );
 
   return (
@@ -84,29 +100,35 @@ export function TaskList({ job }: { job: JobView }): ReactNode {
         renderItem={renderItem}
         ItemSeparatorComponent={null}
         ListHeaderComponent={
-          <JobBriefing
-            id={job.id}
-            status={status}
-            hasFailedSync={job.syncState === 'failed'}
-            accessNotes={job.accessNotes}
-            note={job.note}
-            customerName={job.customerName}
-            siteAddress={job.siteAddress}
-            contact={job.contact}
-            workers={job.workers}
-          />
+          <Column style={styles.section}>
+            <JobBriefing
+              id={job.id}
+              status={status}
+              hasFailedSync={job.syncState === 'failed'}
+              accessNotes={job.accessNotes}
+              note={job.note}
+            />
+            {!isOnSite && siteCard}
+          </Column>
         }
         ListFooterComponent={
-          <JobIrregularities irregularities={job.irregularities} />
+          <Column style={styles.section}>
+            <JobIrregularities irregularities={job.irregularities} />
+            {isOnSite && siteCard}
+          </Column>
         }
       />
       {prompt && (
         <TaskPromptDialog
           {...prompt}
           job={job}
-          onClose={() => setPrompt(null)}
+          onClose={handlers.closePrompt}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { marginBottom: SPACE.md },
+});

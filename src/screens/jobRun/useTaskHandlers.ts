@@ -1,7 +1,5 @@
 import type { JobStatus } from '@spruceline/contract';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ui/useToast';
+import { useMemo, useState } from 'react';
 import { useSession } from '../../data/account/useSession';
 import type { TaskView } from '../../data/jobs/jobTypes';
 import { useJobActions } from '../../data/jobs/useJobActions';
@@ -15,44 +13,48 @@ export interface TaskPrompt {
 interface TaskHandlers {
   toggleTask: (task: TaskView) => void;
   editReason: (task: TaskView) => void;
-  tickTasks: (taskIds: string[]) => void;
+  setTasksDone: (taskIds: string[], done: boolean) => void;
+  closePrompt: () => void;
 }
 
-/** The handlers keep their identity across ticks, because rows are memoised on them. */
+interface TaskInteraction {
+  /** Keeps its identity across ticks, because rows are memoised on it. */
+  handlers: TaskHandlers;
+  prompt: TaskPrompt | null;
+  bulkTickedIds: string[];
+}
+
 export function useTaskHandlers(
   jobId: string,
   jobStatus: JobStatus,
-  showPrompt: (prompt: TaskPrompt) => void,
-): TaskHandlers {
-  const { t } = useTranslation('cleaner');
+): TaskInteraction {
   const userId = useSession().user.id;
-  const showToast = useToast();
   const save = useSaveAction();
   const actions = useJobActions(jobId);
+  const [prompt, setPrompt] = useState<TaskPrompt | null>(null);
+  const [bulkTickedIds, setBulkTickedIds] = useState<string[]>([]);
 
-  return useMemo(
+  const handlers = useMemo<TaskHandlers>(
     () => ({
       toggleTask(task) {
         if (jobStatus === 'scheduled') {
-          showPrompt({ kind: 'start', task });
+          setPrompt({ kind: 'start', task });
         } else if (task.done && task.doneBy !== userId) {
-          showPrompt({ kind: 'untick', task });
+          setPrompt({ kind: 'untick', task });
         } else {
           save(() => actions.setTaskDone(task.id, !task.done));
         }
       },
-      editReason: task => showPrompt({ kind: 'reason', task }),
-      tickTasks(taskIds) {
-        if (save(() => actions.setTasksDone(taskIds, true))) {
-          showToast(t('area.ticked', { count: taskIds.length }), {
-            action: {
-              label: t('area.undo'),
-              onPress: () => save(() => actions.setTasksDone(taskIds, false)),
-            },
-          });
+      editReason: task => setPrompt({ kind: 'reason', task }),
+      setTasksDone(taskIds, done) {
+        if (save(() => actions.setTasksDone(taskIds, done))) {
+          setBulkTickedIds(done ? taskIds : []);
         }
       },
+      closePrompt: () => setPrompt(null),
     }),
-    [actions, jobStatus, save, showPrompt, showToast, t, userId],
+    [actions, jobStatus, save, userId],
   );
+
+  return { handlers, prompt, bulkTickedIds };
 }

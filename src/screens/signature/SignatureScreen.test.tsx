@@ -171,6 +171,17 @@ describe('over 2 hours after the last entry', () => {
     expect(at).toBe(idleFields.lastEntryAt);
   });
 
+  it('does not ask after a new tick that is still unsent', async () => {
+    const job = createCleanerJob({ status: 'in_progress', ...idleFields });
+    await renderCleanerApp(`jobs/${job.id}/run`, [job]);
+    await pressControl('checkbox', 'Empty bins');
+    await pressControl('button', 'Finish');
+    await pressControl('button', 'Finish anyway');
+    await screen.findByLabelText('Signature pad');
+
+    expect(screen.queryByText('When did the work end?')).toBeNull();
+  });
+
   it('can end the job now', async () => {
     const testStartTime = Date.now();
     const { at } = await finishWithAnswer(/Just now/);
