@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { createNominatimGeocoder } from './adapters/nominatim';
 import { createSmtpMailer } from './adapters/smtp';
 import { createServer } from './createServer';
 import { ConfigurationError, readSettings } from './settings';
@@ -7,6 +8,7 @@ try {
   const settings = readSettings(process.env);
   const server = await createServer(settings, {
     mailer: createSmtpMailer(settings),
+    geocoder: createNominatimGeocoder(settings),
     workerDirectory: import.meta.dirname,
     webDirectory: resolve(import.meta.dirname, '../web'),
   });

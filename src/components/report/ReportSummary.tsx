@@ -1,9 +1,10 @@
-import type { Job } from '@spruceline/contract';
+import { isDoneAtSignOff, type Job } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDisplayStatus } from '../../hooks/useDisplayStatus';
 import { useFormat } from '../../i18n/useFormat';
+import { SPACE } from '../../theme/metrics';
 import { Row } from '../layout/Row';
 import { Card } from '../ui/Card';
 import { JobStatusBadge } from '../ui/JobStatusBadge';
@@ -13,6 +14,8 @@ import { Text } from '../ui/Text';
 import { ReportFact } from './ReportFact';
 import { ReportTimes } from './ReportTimes';
 import { useEntryText } from './useEntryText';
+
+const MAX_NAMED_TASKS = 3;
 
 interface Props {
   job: Job & { isStartPending: boolean };
@@ -28,8 +31,15 @@ export function ReportSummary({ job, companyName, badges }: Props): ReactNode {
   const status = useDisplayStatus()(job);
   const isStarted = job.startedAt !== null;
   const startLocation = { ...job, lat: job.startLat, lng: job.startLng };
+  const undoneLabels = job.tasks
+    .filter(task => !isDoneAtSignOff(task))
+    .map(task => task.label);
+  const undoneText =
+    undoneLabels.length > MAX_NAMED_TASKS
+      ? t('common:tasks.count', { count: undoneLabels.length })
+      : undoneLabels.join(', ');
   return (
-    <Card aria-label={t('summary.title')}>
+    <Card aria-label={t('summary.title')} style={styles.card}>
       <Row wrap justify="space-between">
         <Text variant="heading" headingLevel={2}>
           {t(isStarted ? 'common:tasks.progress' : 'common:tasks.count', {
@@ -81,6 +91,12 @@ export function ReportSummary({ job, companyName, badges }: Props): ReactNode {
           value={job.signature?.signerName}
         />
         <ReportFact
+          icon="circle-minus"
+          label={t('common:tasks.notDone')}
+          value={status === 'completed' && undoneText}
+          color="caution"
+        />
+        <ReportFact
           icon="note-sticky"
           label={t('summary.note')}
           value={job.note}
@@ -91,5 +107,6 @@ export function ReportSummary({ job, companyName, badges }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { padding: SPACE.lg },
   badges: { flexShrink: 1 },
 });

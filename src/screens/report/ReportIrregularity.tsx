@@ -29,7 +29,7 @@ export function ReportIrregularity({
   Actions,
 }: Props): ReactNode {
   const { t } = useTranslation(['report', 'common']);
-  const { formatDateTime, formatTimeOn } = useFormat();
+  const { formatTimeOn } = useFormat();
   const { formatDelay, formatPlace } = useEntryText(jobDate);
   const { at, severity, resolved, resolvedAt } = irregularity;
   const category = t(`common:category.${irregularity.category}`);
@@ -66,7 +66,7 @@ export function ReportIrregularity({
         {resolved && (
           <Text variant="caption">
             {joinParts(
-              resolvedAt && formatDateTime(resolvedAt),
+              resolvedAt && formatTimeOn(resolvedAt, jobDate),
               irregularity.resolutionNote,
             )}
           </Text>

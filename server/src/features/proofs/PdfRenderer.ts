@@ -19,6 +19,11 @@ export class PdfRenderer implements OnApplicationShutdown {
       filename: join(adapters.workerDirectory, 'pdfWorker.mjs'),
       minThreads: 0,
       maxThreads: 1,
+      // Without a limit, V8 lets a long report's garbage grow the process.
+      resourceLimits: {
+        maxOldGenerationSizeMb: 384,
+        maxYoungGenerationSizeMb: 24,
+      },
       idleTimeout: 10 * MINUTE_MS,
     });
   }

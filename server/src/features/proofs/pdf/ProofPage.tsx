@@ -1,19 +1,15 @@
 import {
   Page,
-  Path,
-  Rect,
+  type PageProps,
   StyleSheet,
-  Svg,
   Text,
   View,
 } from '@react-pdf/renderer';
 import type { ReactNode } from 'react';
 import { FONT_FAMILIES } from './fonts';
 import { useFormatter } from './FormatterContext';
-import { COLORS, PAGE_MARGIN, sharedStyles } from './theme';
-
-const MARK_PATH =
-  'M12 11.2 16 7l4 4.2M9.5 18.4 16 12.4l6.5 6M16 18.4V24M8 24h16';
+import { ProductMark } from './ProductMark';
+import { COLORS, sharedStyles } from './theme';
 
 interface Props {
   companyName: string;
@@ -33,37 +29,31 @@ export function ProofPage({
   children,
 }: Props): ReactNode {
   const { t } = useFormatter();
-  return (
-    <Page size="A4" style={styles.page}>
-      <View fixed style={styles.header}>
+  // `layout` selects the pagination engine whose time is linear in the page count.
+  const renderLayout: PageProps['layout'] = ({
+    children: content,
+    pageNumber = 1,
+    totalPages = 1,
+  }) => (
+    <>
+      <View style={styles.header}>
         <Text style={styles.companyName}>{companyName}</Text>
         <View style={styles.documentName}>
           <Text style={sharedStyles.strong}>{title}</Text>
           <Text style={sharedStyles.caption}>{subtitle}</Text>
         </View>
       </View>
-      <View fixed style={styles.footer}>
-        <Svg width={14} height={14} viewBox="0 0 32 32">
-          <Rect width={32} height={32} rx={9} ry={9} fill={COLORS.action} />
-          <Path
-            d={MARK_PATH}
-            fill="none"
-            stroke={COLORS.paper}
-            strokeWidth={2.2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
+      {content}
+      <View style={styles.footer}>
+        <ProductMark />
         <Text style={styles.productName}>Spruceline</Text>
         <Text style={sharedStyles.fill}>{footnote}</Text>
+        <Text>{t('page', { pageNumber, totalPages })}</Text>
       </View>
-      <Text
-        fixed
-        style={styles.pageNumber}
-        render={({ pageNumber, totalPages }) =>
-          t('page', { pageNumber, totalPages })
-        }
-      />
+    </>
+  );
+  return (
+    <Page size="A4" layout={renderLayout} style={styles.page}>
       {children}
     </Page>
   );
@@ -72,8 +62,8 @@ export function ProofPage({
 const styles = StyleSheet.create({
   page: {
     paddingTop: 36,
-    paddingBottom: 60,
-    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: 26,
+    paddingHorizontal: 44,
     fontFamily: FONT_FAMILIES,
     fontSize: 9,
     color: COLORS.ink,
@@ -90,10 +80,8 @@ const styles = StyleSheet.create({
   companyName: { flex: 1, fontSize: 15, fontWeight: 600 },
   documentName: { alignItems: 'flex-end' },
   footer: {
-    position: 'absolute',
-    bottom: 26,
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
+    marginTop: 'auto',
+    paddingTop: 16,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
@@ -105,14 +93,5 @@ const styles = StyleSheet.create({
     fontSize: 8,
     fontWeight: 600,
     color: COLORS.ink,
-  },
-  pageNumber: {
-    position: 'absolute',
-    bottom: 28,
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
-    fontSize: 7,
-    color: COLORS.inkMuted,
-    textAlign: 'right',
   },
 });

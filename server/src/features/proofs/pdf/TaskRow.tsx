@@ -11,6 +11,7 @@ const MARKS = {
   notDone: { color: COLORS.caution, path: MINUS_PATH },
   withdrawn: { color: COLORS.caution, path: MINUS_PATH },
   pending: { color: COLORS.hairline, path: null },
+  unrecorded: { color: COLORS.hairline, path: null },
 };
 
 export type TaskState = keyof typeof MARKS;
@@ -45,6 +46,7 @@ export function TaskRow({
       details: [task.doneByName, t('tickWithdrawn')],
     },
     pending: { instant: null, details: [t('pending')] },
+    unrecorded: { instant: null, details: [t('notRecorded')] },
   }[state];
   return (
     <View wrap={false} style={sharedStyles.row}>

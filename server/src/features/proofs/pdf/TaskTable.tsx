@@ -15,8 +15,12 @@ function getSignedState(task: TaskEntry, status: VisitStatus): TaskState {
   if (isDoneAtSignOff(task)) {
     return 'done';
   }
-  const isJobPending = status === 'scheduled' || status === 'in_progress';
-  return isJobPending && task.notDoneReason === null ? 'pending' : 'notDone';
+  if (status === 'completed' || task.notDoneReason !== null) {
+    return 'notDone';
+  }
+  return status === 'scheduled' || status === 'in_progress'
+    ? 'pending'
+    : 'unrecorded';
 }
 
 export function TaskTable({ job }: Pick<JobProof, 'job'>): ReactNode {

@@ -1,9 +1,13 @@
 import { StyleSheet, Text, View } from '@react-pdf/renderer';
 import { compact } from 'es-toolkit';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Visit } from '../Proof';
 import { useFormatter } from './FormatterContext';
 import { COLORS, SEVERITY_COLORS, sharedStyles, STATUS_COLORS } from './theme';
+
+function mayExceedPage({ undoneTasks, irregularities }: Visit): boolean {
+  return undoneTasks.length > 5 || irregularities.length > 1;
+}
 
 export function VisitTable({ visits }: { visits: Visit[] }): ReactNode {
   const { t, ...format } = useFormatter();
@@ -18,7 +22,7 @@ export function VisitTable({ visits }: { visits: Visit[] }): ReactNode {
         <Text style={styles.signature}>{t('signature')}</Text>
       </View>
       {visits.map(visit => (
-        <Fragment key={visit.id}>
+        <View key={visit.id} wrap={mayExceedPage(visit)} style={styles.visit}>
           <View wrap={false} style={styles.row}>
             <Text style={styles.date}>{format.formatDate(visit.date)}</Text>
             <Text
@@ -58,8 +62,7 @@ export function VisitTable({ visits }: { visits: Visit[] }): ReactNode {
               {` · ${format.formatIrregularity(irregularity)}`}
             </Text>
           ))}
-          <View style={styles.divider} />
-        </Fragment>
+        </View>
       ))}
     </View>
   );
@@ -88,5 +91,5 @@ const styles = StyleSheet.create({
     color: COLORS.inkMuted,
   },
   notDone: { color: COLORS.caution },
-  divider: { borderBottomWidth: 0.5, borderBottomColor: COLORS.hairline },
+  visit: { borderBottomWidth: 0.5, borderBottomColor: COLORS.hairline },
 });

@@ -16,7 +16,7 @@ export const FONT_FAMILIES = Object.keys(PACKAGE_BY_FAMILY);
 
 const MAX_UNBROKEN_LENGTH = 24;
 const MISSING_GLYPH_MARK = '□';
-const NON_ASCII_CHARACTER = /[^\n -~]/gu;
+const NON_ASCII_CHARACTER = /[^ -~]/gu;
 
 const { resolve: resolveFile } = createRequire(import.meta.url);
 
@@ -46,9 +46,6 @@ function toPrintableCharacter(character: string): string {
   const hasGlyph = FONT_FAMILIES.some(fontFamily =>
     Font.getFont({ fontFamily }).data?.hasGlyphForCodePoint(codePoint),
   );
-  if (/\s/.test(character)) {
-    return ' ';
-  }
   if (hasGlyph) {
     return character;
   }
@@ -57,11 +54,17 @@ function toPrintableCharacter(character: string): string {
     : MISSING_GLYPH_MARK;
 }
 
-/** react-pdf draws a character that no font has as unrelated Latin letters. */
-export function replaceMissingGlyphs<Data>(data: Data): Data {
+/**
+ * Marks each character that no font has, which react-pdf would draw as unrelated
+ * letters, and joins lines, so that no unbreakable block outgrows its page.
+ */
+export function toPrintableText<Data>(data: Data): Data {
   return cloneDeepWith(data, (value: unknown) =>
     typeof value === 'string'
-      ? value.normalize().replace(NON_ASCII_CHARACTER, toPrintableCharacter)
+      ? value
+          .normalize()
+          .replace(/\s+/g, ' ')
+          .replace(NON_ASCII_CHARACTER, toPrintableCharacter)
       : undefined,
   );
 }

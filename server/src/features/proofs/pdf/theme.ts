@@ -29,8 +29,6 @@ export const SEVERITY_COLORS: Record<Severity, string> = {
   high: COLORS.danger,
 };
 
-export const PAGE_MARGIN = 44;
-
 export const sharedStyles = StyleSheet.create({
   strong: { fontWeight: 600 },
   caption: { fontSize: 8, color: COLORS.inkMuted },
