@@ -76,6 +76,14 @@ describe('on a running job', () => {
     expect(applyChanges(job, brunosTask, [untick])).toEqual(createTask());
   });
 
+  test("an untick stamped before a partner's tick leaves it", () => {
+    const untick = { userId: 'ana', done: false, at: toInstant('18:10') };
+
+    expect(decideChange(job, brunosTask, untick)).toEqual({
+      outcome: 'ignore',
+    });
+  });
+
   test("a reason given offline leaves a partner's tick", () => {
     const change = {
       userId: 'ana',

@@ -89,13 +89,17 @@ function undoesUnseenTick(
   change: TaskChange,
   userId: string,
 ): boolean {
-  return (
-    task.done &&
-    !change.done &&
-    task.doneBy !== userId &&
-    change.expectedDoneAt !== undefined &&
-    change.expectedDoneAt !== task.doneAt
-  );
+  if (
+    change.done ||
+    !task.done ||
+    task.doneAt === null ||
+    task.doneBy === userId
+  ) {
+    return false;
+  }
+  return change.expectedDoneAt === undefined
+    ? change.at < task.doneAt
+    : change.expectedDoneAt !== task.doneAt;
 }
 
 export function decideTaskChange(

@@ -143,6 +143,32 @@ describe('generation', () => {
     },
   );
 
+  test('an archived area is left out of later jobs', async () => {
+    const repeat = await createRepeat();
+    await company.admin.patch(`/areas/${company.customerX.areas[0]!.id}`, {
+      archived: true,
+    });
+    setToday('2026-03-20');
+
+    await generator.generateDueJobs();
+
+    expect((await listJobs(repeat)).map(job => job.taskCount)).toEqual([
+      4, 4, 4, 4, 2,
+    ]);
+  });
+
+  test('a repeat whose areas are all archived says that it is paused', async () => {
+    const { id } = await createRepeat();
+
+    for (const area of company.customerX.areas) {
+      await company.admin.patch(`/areas/${area.id}`, { archived: true });
+    }
+
+    expect((await company.admin.get(`/repeats/${id}`)).body.pausedBy).toBe(
+      'areas_archived',
+    );
+  });
+
   test('a hand-over also covers jobs that are generated later', async () => {
     const { admin, cleanerA, cleanerB } = company;
     const repeat = await createRepeat();

@@ -6,9 +6,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-/** Seven columns leave no room for larger text. */
-const MAX_FONT_SCALE = 1.3;
+import { MAX_WEEK_FONT_SCALE } from './weekdays';
 
 export interface DayCount {
   date: string;
@@ -50,7 +48,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: Props): ReactNode {
             <Text
               variant="caption"
               color={color}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_WEEK_FONT_SCALE}
             >
               {formatDate(date, 'shortWeekday')}
             </Text>
@@ -58,7 +56,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: Props): ReactNode {
               variant="title"
               weight="semibold"
               color={color}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_WEEK_FONT_SCALE}
             >
               {Number(date.slice(-2))}
             </Text>

@@ -2,8 +2,7 @@ import type { Repeat } from '@spruceline/contract';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { WEEKDAYS } from './weekdays';
 
 const MIN_RANGE_LENGTH = 3;
 

@@ -8,10 +8,10 @@ import { TimeCheckCard } from './TimeCheckCard';
 export function AdminJobActions({ job }: { job: Job }): ReactNode {
   return (
     <>
-      {job.status === 'completed' && <InvoiceRow job={job} />}
-      <PlanActions job={job} />
       <TimeCheckCard job={job} />
       <JobSyncProblems job={job} />
+      {job.status === 'completed' && <InvoiceRow job={job} />}
+      <PlanActions job={job} />
     </>
   );
 }

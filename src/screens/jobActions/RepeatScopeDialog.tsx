@@ -42,7 +42,7 @@ export function RepeatScopeDialog({
         <Button
           compact
           variant="outline"
-          label={t('common:actions.close')}
+          label={t('common:actions.back')}
           onPress={onClose}
         />
       }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { bindField } from '../../components/form/bindField';
 import { Row } from '../../components/layout/Row';
-import { WEEKDAYS } from '../../components/planning/useRecurrenceText';
+import { WeekdayPicker } from '../../components/planning/WeekdayPicker';
 import { DateField } from '../../components/ui/DateField';
-import { MultiChoiceChips } from '../../components/ui/MultiChoiceChips';
 import { Select } from '../../components/ui/Select';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TimeField } from '../../components/ui/TimeField';
@@ -24,7 +23,7 @@ interface Props {
 
 export function ScheduleFields({ form, mode }: Props): ReactNode {
   const { t } = useTranslation('planning');
-  const { formatWeekday, today } = useFormat();
+  const { today } = useFormat();
   const { date, weekdays, isRepeating } = form.values;
   const repeatDateLabel =
     mode === 'repeat' ? 'form.changeFrom' : 'form.startDate';
@@ -43,14 +42,14 @@ export function ScheduleFields({ form, mode }: Props): ReactNode {
         <DateField
           label={t(isRepeating ? repeatDateLabel : 'form.date')}
           minDate={isRepeating ? today : undefined}
-          style={styles.dateField}
+          style={styles.field}
           {...bindField(form, 'date')}
         />
         <TimeField
           label={t('form.startTime')}
           placeholder={t('form.anyTime')}
           onClear={() => void form.setFieldValue('startTime', null)}
-          style={styles.shortField}
+          style={styles.field}
           {...bindField(form, 'startTime')}
         />
       </Row>
@@ -65,31 +64,28 @@ export function ScheduleFields({ form, mode }: Props): ReactNode {
       )}
       {isRepeating && (
         <>
-          <MultiChoiceChips
+          <WeekdayPicker
             label={t('form.weekdays')}
-            options={WEEKDAYS.map(value => ({
-              value,
-              label: formatWeekday(value),
-            }))}
             {...bindField(form, 'weekdays')}
           />
           <Row wrap gap="md" align="flex-start">
-            <DateField
-              label={t('form.endDate')}
-              placeholder={t('form.noEnd')}
-              minDate={date}
-              onClear={() => void form.setFieldValue('endDate', null)}
-              style={styles.dateField}
-              {...bindField(form, 'endDate')}
-            />
             <Select
+              icon="repeat"
               label={t('form.interval')}
               options={INTERVALS.map(count => ({
                 value: count,
                 label: t('repeat.interval', { count }),
               }))}
-              style={styles.shortField}
+              style={styles.field}
               {...bindField(form, 'intervalWeeks')}
+            />
+            <DateField
+              label={t('form.endDate')}
+              placeholder={t('form.noEnd')}
+              minDate={date}
+              onClear={() => void form.setFieldValue('endDate', null)}
+              style={styles.field}
+              {...bindField(form, 'endDate')}
             />
           </Row>
         </>
@@ -99,6 +95,5 @@ export function ScheduleFields({ form, mode }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dateField: { flexGrow: 1, flexBasis: 230 },
-  shortField: { flexGrow: 1, flexBasis: 180 },
+  field: { flexGrow: 1, flexBasis: 230 },
 });

@@ -31,7 +31,7 @@ export function JobsScreen({
   route: { params },
 }: TabScreenProps<'Jobs'>): ReactNode {
   const { t } = useTranslation(['planning', 'common']);
-  const { formatDate, formatDateRange, today } = useFormat();
+  const { formatDateRange, formatDay, today } = useFormat();
   const isWide = useIsWide();
   const view = isWide && params?.view !== 'day' ? 'week' : 'day';
   const date = dateSchema.safeParse(params?.date).data ?? today;
@@ -43,13 +43,16 @@ export function JobsScreen({
   const setDate = (value: string | undefined): void =>
     setParams({ date: value, jobId: undefined });
   const weekStart = getWeekStart(date);
-  const jobCount = (view === 'week' ? calendar.weekJobs : calendar.dayJobs)
-    .length;
+  const jobs = view === 'week' ? calendar.weekJobs : calendar.dayJobs;
+  const completedCount = jobs.filter(job => job.status === 'completed').length;
   const subtitle = joinParts(
     view === 'week'
       ? formatDateRange(weekStart, addDays(weekStart, 6))
-      : formatDate(date, 'long'),
-    jobCount > 0 && t('jobs.count', { count: jobCount }),
+      : formatDay(date),
+    jobs.length > 0 && t('jobs.count', { count: jobs.length }),
+    completedCount > 0 &&
+      (isWide || date === today) &&
+      t('jobs.completedCount', { count: completedCount }),
   );
   const todayButton = date !== today && (
     <Button

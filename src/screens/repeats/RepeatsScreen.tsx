@@ -1,8 +1,14 @@
-import { findNextOccurrence, foldText } from '@spruceline/contract';
+import {
+  findNextOccurrence,
+  foldText,
+  type Repeat,
+} from '@spruceline/contract';
 import { chunk, partition, sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Grid } from '../../components/layout/Grid';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { RepeatCard } from '../../components/planning/RepeatCard';
 import { Button } from '../../components/ui/Button';
@@ -10,6 +16,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { List } from '../../components/ui/List';
 import { PillTabs } from '../../components/ui/PillTabs';
+import { SearchField } from '../../components/ui/SearchField';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useSyncStates } from '../../data/core/useUnsentWork';
 import { useRepeats } from '../../data/planning/useRepeats';
@@ -22,22 +29,29 @@ import type { StackScreenProps } from '../../types/routes/params';
 
 const TABS = ['active', 'ended'] as const;
 
+function getFoldedNames({ customerName, siteName }: Repeat): string {
+  return foldText(`${customerName} ${siteName}`);
+}
+
 export function RepeatsScreen({
   navigation,
 }: StackScreenProps<'Repeats'>): ReactNode {
-  const { t } = useTranslation('planning');
+  const { t } = useTranslation(['planning', 'common']);
   const { formatNumber, today } = useFormat();
   const isWide = useIsWide();
   const query = useRepeats();
   const { workers } = useWorkers();
   const syncStates = useSyncStates();
   const [tab, setTab] = useState<(typeof TABS)[number]>('active');
+  const [searchText, setSearchText] = useState('');
 
   const [active, ended] = partition(
-    sortBy(query.repeats, [
-      ({ customerName, siteName }) => foldText(`${customerName} ${siteName}`),
-      ({ weekdays }) => Math.min(...weekdays),
-    ]),
+    sortBy(
+      query.repeats.filter(repeat =>
+        getFoldedNames(repeat).includes(foldText(searchText)),
+      ),
+      [getFoldedNames, ({ weekdays }) => Math.min(...weekdays)],
+    ),
     repeat => findNextOccurrence(repeat, today) !== null,
   );
   const repeatsByTab = { active, ended };
@@ -60,18 +74,26 @@ export function RepeatsScreen({
         )
       }
       toolbar={
-        <PillTabs
-          label={t('repeat.title')}
-          options={TABS.map(value => ({
-            value,
-            label: joinParts(
-              t(`repeat.${value}.tab`),
-              !query.isLoading && formatNumber(repeatsByTab[value].length),
-            ),
-          }))}
-          value={tab}
-          onChange={setTab}
-        />
+        <Row wrap gap="md">
+          <SearchField
+            placeholder={t('repeat.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+            style={styles.search}
+          />
+          <PillTabs
+            label={t('repeat.title')}
+            options={TABS.map(value => ({
+              value,
+              label: joinParts(
+                t(`repeat.${value}.tab`),
+                !query.isLoading && formatNumber(repeatsByTab[value].length),
+              ),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </Row>
       }
     >
       <List
@@ -80,12 +102,19 @@ export function RepeatsScreen({
         query={query}
         skeleton={<Skeleton count={3} height={180} />}
         empty={
-          <EmptyState
-            icon="repeat"
-            title={t(`repeat.${tab}.empty`)}
-            message={t(`repeat.${tab}.emptyMessage`)}
-            action={tab === 'active' ? addAction : undefined}
-          />
+          searchText ? (
+            <EmptyState
+              icon="magnifying-glass"
+              title={t('common:state.noMatches')}
+            />
+          ) : (
+            <EmptyState
+              icon="repeat"
+              title={t(`repeat.${tab}.empty`)}
+              message={t(`repeat.${tab}.emptyMessage`)}
+              action={tab === 'active' ? addAction : undefined}
+            />
+          )
         }
         renderItem={({ item: repeats }) => (
           <Grid columnCount={columnCount} gap="md">
@@ -108,3 +137,7 @@ export function RepeatsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 280 },
+});

@@ -12,7 +12,7 @@ const getTranslate = createTranslator({
     category: 'Category',
     reportedBy: 'Reported by',
     time: 'Time',
-    action: 'Open the job',
+    action: 'Open the irregularity',
     footnote:
       'You receive this e-mail because you are an admin of {{companyName}}.',
   },
@@ -22,7 +22,7 @@ const getTranslate = createTranslator({
     category: 'Kategorie',
     reportedBy: 'Gemeldet von',
     time: 'Zeitpunkt',
-    action: 'Einsatz öffnen',
+    action: 'Vorfall öffnen',
     footnote:
       'Sie erhalten diese E-Mail, weil Sie Admin bei {{companyName}} sind.',
   },
@@ -32,7 +32,7 @@ const getTranslate = createTranslator({
     category: 'Categoría',
     reportedBy: 'Comunicada por',
     time: 'Hora',
-    action: 'Abrir el servicio',
+    action: 'Abrir la incidencia',
     footnote:
       'Recibe este correo porque administra la cuenta de {{companyName}}.',
   },
@@ -62,7 +62,7 @@ export function createAlertMail(
       { label: t('reportedBy'), value: irregularity.reportedByName },
       { label: t('time'), value: formatDateTime(irregularity.at) },
     ],
-    action: { label: t('action'), path: `jobs/${irregularity.jobId}` },
+    action: { label: t('action'), path: `irregularities/${irregularity.id}` },
     footnote: t('footnote', { companyName: company.name }),
   };
 }

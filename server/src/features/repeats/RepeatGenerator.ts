@@ -13,7 +13,7 @@ import { WorkQueue } from '../../db/WorkQueue';
 import { getZoneOffsets } from '../accounts/zoneOffsets';
 import { RepeatEntity } from '../jobs/entities';
 import { JobPlanner } from '../jobs/planning/JobPlanner';
-import { lockSite } from '../jobs/planning/planValidation';
+import { listPlannableTasks, lockSite } from '../jobs/planning/planValidation';
 import { listActiveRepeats, lockRepeat } from './repeatReads';
 import { createWorkerResolver } from './repeatWorkers';
 
@@ -66,9 +66,7 @@ export class RepeatGenerator implements OnModuleInit {
     { from, today }: { from: string; today: string },
   ): Promise<void> {
     const site = await lockSite(transaction, repeat.siteId);
-    const tasks = repeat.tasks.filter(
-      task => site.areasById.get(task.areaId)?.archived === false,
-    );
+    const tasks = listPlannableTasks(site, repeat.tasks);
     if (!site.customerActive || site.archived || tasks.length === 0) {
       return;
     }

@@ -16,6 +16,7 @@ import { lockJobs } from '../jobs/jobGuards';
 import { JobWriter } from '../jobs/JobWriter';
 import { JobPlanner } from '../jobs/planning/JobPlanner';
 import { readPlannedTasks } from '../jobs/planning/planRows';
+import { listPlannableTasks, lockSite } from '../jobs/planning/planValidation';
 import { createWorkerResolver } from './repeatWorkers';
 
 const PLAN_FIELDS = ['startTime', 'note', 'workerIds', 'tasks'] as const;
@@ -130,7 +131,11 @@ export class RepeatJobUpdater {
     jobs: JobEntity[],
     fields: readonly PlanField[],
   ): Promise<void> {
-    const plan: Partial<Pick<RepeatEntity, PlanField>> = pick(repeat, fields);
+    const site = await lockSite(transaction, repeat.siteId);
+    const plan: Partial<Pick<RepeatEntity, PlanField>> = pick(
+      { ...repeat, tasks: listPlannableTasks(site, repeat.tasks) },
+      fields,
+    );
     const { workerIds, tasks, ...sharedEdit } = plan;
     const getWorkerIds = await createWorkerResolver(transaction, repeat);
     for (const job of jobs) {

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { Duplex, pipeline } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createTextSchema, LIMITS } from '@spruceline/contract';
 import { parse } from 'csv-parse';
 import { mapValues, noop } from 'es-toolkit';
@@ -67,12 +67,7 @@ export async function* readAddressRows(
     max_record_size: MAX_RECORD_BYTES,
   });
   // An error destroys `parser`, which makes the loop below throw it.
-  pipeline(
-    createReadStream(path),
-    Duplex.from(iconv.decodeWebStream(encoding)),
-    parser,
-    noop,
-  );
+  pipeline(createReadStream(path), iconv.decodeStream(encoding), parser, noop);
   let rowNumber = headerLineNumber;
   for await (const cells of parser as AsyncIterable<string[]>) {
     rowNumber += 1;

@@ -46,6 +46,16 @@ export function requireActiveSite(site: PlanningSite): void {
   }
 }
 
+/** Omits the tasks of areas that were archived or deleted. */
+export function listPlannableTasks(
+  site: PlanningSite,
+  tasks: readonly RepeatTask[],
+): RepeatTask[] {
+  return tasks.filter(
+    task => site.areasById.get(task.areaId)?.archived === false,
+  );
+}
+
 export function validateTasks(
   site: PlanningSite,
   tasks: readonly RepeatTask[],
