@@ -6,14 +6,12 @@ import {
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
-import { SPACE } from '../../theme/metrics';
 import type { DateRange } from '../../types/DateRange';
 import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
+import { Grid } from '../layout/Grid';
 import { BarChart } from '../ui/BarChart';
 import { StatTile } from '../ui/StatTile';
 
@@ -43,29 +41,25 @@ export function ActivitySummary({
   });
   return (
     <Column>
-      <View style={[styles.tiles, isWide && styles.wideTiles]}>
-        <Row align="stretch" style={isWide && styles.widePair}>
-          <StatTile
-            label={t('activity.time')}
-            value={formatDuration(activity.minutes)}
-          />
-          <StatTile
-            label={t('activity.jobs')}
-            value={formatNumber(activity.jobCount)}
-          />
-        </Row>
-        <Row align="stretch" style={isWide && styles.widePair}>
-          <StatTile
-            label={t('activity.tasks')}
-            value={formatNumber(activity.taskCount)}
-            color="accent"
-          />
-          <StatTile
-            label={t('activity.irregularities')}
-            value={formatNumber(activity.irregularityCount)}
-          />
-        </Row>
-      </View>
+      <Grid columnCount={isWide ? 4 : 2}>
+        <StatTile
+          label={t('activity.time')}
+          value={formatDuration(activity.minutes)}
+        />
+        <StatTile
+          label={t('activity.jobs')}
+          value={formatNumber(activity.jobCount)}
+        />
+        <StatTile
+          label={t('activity.tasks')}
+          value={formatNumber(activity.taskCount)}
+          color="accent"
+        />
+        <StatTile
+          label={t('activity.irregularities')}
+          value={formatNumber(activity.irregularityCount)}
+        />
+      </Grid>
       {activity.jobCount > 0 && (
         <BarChart
           label={t('activity.chart')}
@@ -77,9 +71,3 @@ export function ActivitySummary({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { gap: SPACE.sm },
-  wideTiles: { flexDirection: 'row' },
-  widePair: { flex: 1 },
-});

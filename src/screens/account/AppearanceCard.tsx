@@ -2,8 +2,10 @@ import type { Language } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_OPTIONS } from '../../components/account/LanguageSelect';
+import { Column } from '../../components/layout/Column';
 import { ChoiceChips } from '../../components/ui/ChoiceChips';
 import { SectionCard } from '../../components/ui/SectionCard';
+import { Select } from '../../components/ui/Select';
 import { useProfile } from '../../data/account/useProfile';
 import { useDevice } from '../../device/DeviceContext';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -27,25 +29,28 @@ export function AppearanceCard(): ReactNode {
 
   return (
     <SectionCard title={t('appearance.title')}>
-      <ChoiceChips
-        label={t('appearance.language')}
-        value={appearance.languageChoice}
-        onChange={changeLanguage}
-        options={[
-          { value: 'system', label: t('appearance.system') },
-          ...LANGUAGE_OPTIONS,
-        ]}
-      />
-      <ChoiceChips
-        label={t('appearance.theme')}
-        value={appearance.themeChoice}
-        onChange={appearance.setThemeChoice}
-        options={[
-          { value: 'system', label: t('appearance.system') },
-          { value: 'light', icon: 'sun', label: t('appearance.light') },
-          { value: 'dark', icon: 'moon', label: t('appearance.dark') },
-        ]}
-      />
+      <Column>
+        <Select
+          icon="globe"
+          label={t('appearance.language')}
+          value={appearance.languageChoice}
+          onChange={changeLanguage}
+          options={[
+            { value: 'system', label: t('appearance.system') },
+            ...LANGUAGE_OPTIONS,
+          ]}
+        />
+        <ChoiceChips
+          label={t('appearance.theme')}
+          value={appearance.themeChoice}
+          onChange={appearance.setThemeChoice}
+          options={[
+            { value: 'system', label: t('appearance.system') },
+            { value: 'light', icon: 'sun', label: t('appearance.light') },
+            { value: 'dark', icon: 'moon', label: t('appearance.dark') },
+          ]}
+        />
+      </Column>
     </SectionCard>
   );
 }

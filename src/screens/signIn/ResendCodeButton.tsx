@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { useRequestCode } from '../../data/account/useSignIn';
 import { useNow } from '../../hooks/useNow';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { SPACE } from '../../theme/metrics';
 
 /** A new code replaces the previous one, so that one gets time to arrive. */
 const COOLDOWN_SECONDS = 20;
@@ -33,14 +36,19 @@ export function ResendCodeButton({ email, onResent }: Props): ReactNode {
 
   return (
     <>
-      <Button
-        compact
-        variant="text"
-        label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-        disabled={seconds > 0}
-        loading={requestCode.isPending}
-        onPress={resendCode}
-      />
+      {seconds > 0 ? (
+        <Text color="inkMuted" align="center" style={styles.countdown}>
+          {t('code.resendIn', { seconds })}
+        </Text>
+      ) : (
+        <Button
+          compact
+          variant="text"
+          label={t('code.resend')}
+          loading={requestCode.isPending}
+          onPress={resendCode}
+        />
+      )}
       {requestCode.isSuccess && (
         <Notice variant="success" message={t('code.resent')} />
       )}
@@ -50,3 +58,5 @@ export function ResendCodeButton({ email, onResent }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: SPACE.md } });

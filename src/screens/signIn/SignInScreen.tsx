@@ -1,47 +1,17 @@
-import { useState, type ReactNode } from 'react';
-import { useServerUrl } from '../../data/account/useServerUrl';
-import { EnterCodeStep } from './EnterCodeStep';
-import { PasswordStep } from './PasswordStep';
-import { RequestCodeStep } from './RequestCodeStep';
-import { ServerStep } from './ServerStep';
-import type { SignInStep } from './signInSteps';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BrandPanel } from '../../components/account/BrandPanel';
+import { useIsWide } from '../../hooks/useIsWide';
+import { SignInFlow } from './SignInFlow';
 
-/** The steps are state instead of routes, so the requested URL survives signing in. */
 export function SignInScreen(): ReactNode {
-  const hasServer = useServerUrl() !== '';
-  const [step, setStep] = useState<SignInStep>({
-    name: hasServer ? 'password' : 'server',
-  });
-  const [email, setEmail] = useState('');
-
-  function openStep(nextStep: SignInStep, typedEmail = email): void {
-    setStep(nextStep);
-    setEmail(typedEmail);
-  }
-
-  switch (step.name) {
-    case 'server':
-      return <ServerStep onClose={() => openStep({ name: 'password' })} />;
-    case 'password':
-      return <PasswordStep initialEmail={email} onOpenStep={openStep} />;
-    case 'requestCode':
-      return (
-        <RequestCodeStep
-          purpose={step.purpose}
-          initialEmail={email}
-          onOpenStep={openStep}
-        />
-      );
-    case 'enterCode':
-      return (
-        <EnterCodeStep
-          email={email}
-          purpose={step.purpose}
-          delivery={step.delivery}
-          onBack={() =>
-            openStep({ name: 'requestCode', purpose: step.purpose })
-          }
-        />
-      );
-  }
+  const isWide = useIsWide();
+  return (
+    <View style={styles.panes}>
+      <SignInFlow />
+      {isWide && <BrandPanel />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row' } });

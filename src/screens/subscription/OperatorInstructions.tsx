@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { RowFrame } from '../../components/ui/RowFrame';
@@ -24,7 +25,7 @@ export function OperatorInstructions(): ReactNode {
       <SectionCard title={t('subscription.operator.title')}>
         <Text>{t('subscription.operator.message', { host })}</Text>
         <RowFrame>
-          <Text selectable variant="label">
+          <Text selectable variant="label" style={styles.companyId}>
             {company.id}
           </Text>
         </RowFrame>
@@ -41,3 +42,5 @@ export function OperatorInstructions(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ companyId: { flex: 1 } });

@@ -36,7 +36,7 @@ export function StorePlans({
   const pendingType = action.isPending ? action.variables.type : undefined;
 
   return (
-    <Column gap="sm">
+    <Column>
       <QueryState
         compact
         query={plansQuery}

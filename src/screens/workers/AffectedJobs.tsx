@@ -11,7 +11,12 @@ import { useWorkerJobs } from '../../data/workers/useWorkerJobs';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-export function AffectedJobs({ workerId }: { workerId: string }): ReactNode {
+interface Props {
+  workerId: string;
+  onHandOver: () => void;
+}
+
+export function AffectedJobs({ workerId, onHandOver }: Props): ReactNode {
   const { t } = useTranslation('workers');
   const { runningJobs, futureJobs, hasMoreFutureJobs, ...query } =
     useWorkerJobs(workerId);
@@ -45,6 +50,13 @@ export function AffectedJobs({ workerId }: { workerId: string }): ReactNode {
               total: `${futureJobs.length}${hasMoreFutureJobs ? '+' : ''}`,
             })}
           </Text>
+          <Button
+            compact
+            variant="outline"
+            icon="people-arrows"
+            label={t('deactivate.handOver')}
+            onPress={onHandOver}
+          />
           {shownJobs.map(job => (
             <WorkerJobRow
               key={job.id}

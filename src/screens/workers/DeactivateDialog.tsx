@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { User } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function DeactivateDialog({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['workers', 'common', 'problems']);
+  const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const isLastAdmin = useIsLastAdmin(worker.id);
   if (isLastAdmin) {
@@ -53,7 +55,13 @@ export function DeactivateDialog({
           message={t('deactivate.unsentWork')}
         />
       )}
-      <AffectedJobs workerId={worker.id} />
+      <AffectedJobs
+        workerId={worker.id}
+        onHandOver={() => {
+          onClose();
+          navigation.navigate('HandOver', { workerId: worker.id });
+        }}
+      />
     </ConfirmDialog>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { PersonHeader } from '../../components/account/PersonHeader';
+import { Grid } from '../../components/layout/Grid';
 import { PlacementContext } from '../../components/layout/PlacementContext';
 import { Screen } from '../../components/layout/Screen';
-import { TwoColumns } from '../../components/layout/TwoColumns';
 import { IconButton } from '../../components/ui/IconButton';
 import { WorkerBadges } from '../../components/workers/WorkerBadges';
 import { usePendingWrites } from '../../data/core/usePendingWrites';
@@ -15,10 +16,13 @@ import { ActivityCard } from './ActivityCard';
 import { UpcomingJobsCard } from './UpcomingJobsCard';
 import { WorkerLoader } from './WorkerLoader';
 
+const TWO_COLUMN_WINDOW_WIDTH = 1200;
+
 export function WorkerDetail({ workerId }: { workerId: string }): ReactNode {
   const { t } = useTranslation(['workers', 'common']);
   const navigation = useNavigation();
   const isPane = use(PlacementContext) === 'pane';
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WINDOW_WIDTH;
   const syncState = useSyncStates().get(workerId);
   const isOnServer =
     usePendingWrites(
@@ -49,10 +53,14 @@ export function WorkerDetail({ workerId }: { workerId: string }): ReactNode {
             <WorkerBadges worker={worker} syncState={syncState} />
           </PersonHeader>
           {isOnServer && <ActivityCard workerId={workerId} />}
-          <TwoColumns
-            left={<AccessCard worker={worker} />}
-            right={<UpcomingJobsCard workerId={workerId} />}
-          />
+          <Grid
+            columnCount={hasTwoColumns && worker.role === 'cleaner' ? 2 : 1}
+          >
+            <AccessCard worker={worker} />
+            {worker.role === 'cleaner' && (
+              <UpcomingJobsCard workerId={workerId} />
+            )}
+          </Grid>
         </Screen>
       )}
     </WorkerLoader>

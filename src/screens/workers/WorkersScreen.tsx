@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListDetail } from '../../components/layout/ListDetail';
 import { Screen } from '../../components/layout/Screen';
@@ -15,8 +15,13 @@ export function WorkersScreen({
   const { t } = useTranslation('workers');
   const isWide = useIsWide();
   const { workers } = useWorkers();
-  const selectedId =
-    route.params?.workerId ?? workers.find(worker => worker.active)?.id;
+  const firstActiveId = workers.find(worker => worker.active)?.id;
+  // Chosen once, so that deactivating or renaming that worker keeps their page open.
+  const [defaultId, setDefaultId] = useState(firstActiveId);
+  if (defaultId === undefined && firstActiveId !== undefined) {
+    setDefaultId(firstActiveId);
+  }
+  const selectedId = route.params?.workerId ?? defaultId;
 
   function openWorker(workerId: string): void {
     if (isWide) {

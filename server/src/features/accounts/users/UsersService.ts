@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   type CreateUserRequest,
@@ -12,10 +11,11 @@ import {
 import { In } from 'typeorm';
 import * as z from 'zod';
 import type { UserActor } from '../../../db/Actor';
+import { createRecordId } from '../../../db/createRecordId';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { decodeCursor, toPage } from '../../../http/pagination';
-import { ProblemError, requireFound } from '../../../http/ProblemError';
+import { ProblemError } from '../../../http/ProblemError';
 import { CustomerStore } from '../../customers/store/CustomerStore';
 import { JobCascades } from '../../jobs/planning/JobCascades';
 import { UserEntity } from '../entities';
@@ -79,7 +79,7 @@ export class UsersService {
   createUser(actor: UserActor, request: CreateUserRequest): Promise<User> {
     const user = {
       ...request,
-      id: request.id ?? randomUUID(),
+      id: request.id ?? createRecordId(actor),
       companyId: actor.companyId,
       customerId: request.customerId ?? null,
       language: request.language ?? actor.language,
@@ -96,11 +96,7 @@ export class UsersService {
         await transaction.manager.insert(UserEntity, user);
         await this.mails.enqueueInvitation(transaction, id);
       },
-      // By address, because a repeated request without `id` generates a new one.
-      respond: async ({ manager }) =>
-        requireFound(
-          await manager.findOneBy(UserEntity, [{ id }, { companyId, email }]),
-        ),
+      respond: transaction => readUser(transaction, id),
     });
   }
 
