@@ -79,7 +79,7 @@ export class AccountStorage {
     return deviceId;
   }
 
-  private readAccount(): StoredAccount | null {
+  readAccount(): StoredAccount | null {
     return readValue(this.device.storage, ACCOUNT_KEY);
   }
 }

@@ -9,7 +9,8 @@ export interface UnsentRow {
     | 'taskDone'
     | 'taskNotDone'
     | 'irregularity'
-    | 'completion'
+    | 'signOff'
+    | 'skip'
     | 'photo'
     | 'signature'
     | 'change';

@@ -30,7 +30,11 @@ export function UnsentItemRow({ row }: { row: UnsentRow }): ReactNode {
     <BarRow
       {...VARIANTS[state]}
       title={(isChange && details) || t(`row.${kind}`, { count })}
-      trailing={formatTimeOn(row.createdAt, today)}
+      trailing={
+        state === 'blocked'
+          ? t('row.blocked')
+          : formatTimeOn(row.createdAt, today)
+      }
     >
       {caption ? (
         <Text variant="caption" numberOfLines={2}>
@@ -46,11 +50,6 @@ export function UnsentItemRow({ row }: { row: UnsentRow }): ReactNode {
                   : 'row.unassigned',
               )
             : t([`problems:${failure.code}`, 'problems:unknown'])}
-        </Text>
-      )}
-      {state === 'blocked' && (
-        <Text variant="caption" color="ink">
-          {t('row.blocked')}
         </Text>
       )}
       {state === 'waiting' && Boolean(tries) && (

@@ -11,6 +11,7 @@ interface PagedQueryOptions {
   path: string;
   params?: QueryParams;
   enabled?: boolean;
+  staleTime?: number;
 }
 
 export interface PagedList<Item> {
@@ -30,7 +31,7 @@ export function usePagedQuery<Item>({
   queryKey,
   path,
   params,
-  enabled = true,
+  ...queryOptions
 }: PagedQueryOptions): PagedList<Item> {
   const api = useApi();
   const query = useInfiniteQuery({
@@ -39,7 +40,7 @@ export function usePagedQuery<Item>({
       api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    enabled,
+    ...queryOptions,
   });
   const { data, hasNextPage, fetchNextPage } = query;
   const items = useMemo(

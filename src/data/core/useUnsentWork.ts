@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import {
   getSyncStates,
@@ -14,6 +14,34 @@ export function useUnsentWork(): UnsentWork {
   return useMemo(() => ({ writes, uploads }), [writes, uploads]);
 }
 
+/**
+ * Like `useUnsentWork`, but renders at low priority. Lists and counters stay
+ * mounted behind Job run, and must not delay the frame that shows a tick.
+ */
+export function useDeferredUnsentWork(): UnsentWork {
+  const { outbox, uploads } = useUserContext();
+  const [writes, setWrites] = useState(outbox.getItems());
+  const [uploadItems, setUploadItems] = useState(uploads.getItems());
+  useEffect(() => {
+    function readStores(): void {
+      startTransition(() => {
+        setWrites(outbox.getItems());
+        setUploadItems(uploads.getItems());
+      });
+    }
+    readStores();
+    const subscriptions = [
+      outbox.store.subscribe(readStores),
+      uploads.store.subscribe(readStores),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [outbox, uploads]);
+  return useMemo(
+    () => ({ writes, uploads: uploadItems }),
+    [writes, uploadItems],
+  );
+}
+
 /** Returns the state of each record that is not synced, by id. */
 export function useSyncStates(): ReadonlyMap<string, SyncState> {
   const work = useUnsentWork();
@@ -25,7 +53,7 @@ export function useUnsentCounts(): {
   unsentCount: number;
   failedCount: number;
 } {
-  const { writes, uploads } = useUnsentWork();
+  const { writes, uploads } = useDeferredUnsentWork();
   const items = [...writes.filter(write => !write.isConfirmed), ...uploads];
   return {
     unsentCount: items.length,

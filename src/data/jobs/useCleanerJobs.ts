@@ -13,7 +13,7 @@ import {
 import { useSession } from '../account/useSession';
 import { useUserContext } from '../core/clientContexts';
 import { useStructuralSharing } from '../core/useStructuralSharing';
-import { useUnsentWork } from '../core/useUnsentWork';
+import { useDeferredUnsentWork } from '../core/useUnsentWork';
 
 interface CleanerJobs {
   /** From yesterday to 7 days ahead, and every running job, earliest first. */
@@ -28,7 +28,7 @@ interface CleanerJobs {
 
 export function useCleanerJobs(): CleanerJobs {
   const context = useUserContext();
-  const work = useUnsentWork();
+  const work = useDeferredUnsentWork();
   const { zoneOffsets } = useSession().company;
   const { data, isLoading, error, refetch } = useQuery(
     getScheduleOptions(context),

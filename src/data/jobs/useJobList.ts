@@ -9,12 +9,12 @@ import {
 import { useUserContext } from '../core/clientContexts';
 import { usePagedQuery, type PagedList } from '../core/usePagedQuery';
 import { useStructuralSharing } from '../core/useStructuralSharing';
-import { useUnsentWork } from '../core/useUnsentWork';
+import { useDeferredUnsentWork } from '../core/useUnsentWork';
 
 /** A page-by-page list of jobs that follows live events and the outbox. */
 export function useJobList(jobFilter: JobFilter): PagedList<JobSummaryView> {
   const context = useUserContext();
-  const work = useUnsentWork();
+  const work = useDeferredUnsentWork();
   const filter = useStructuralSharing(jobFilter);
   const list = usePagedQuery<JobSummary>({
     queryKey: jobKeys.list(filter),

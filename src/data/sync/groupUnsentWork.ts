@@ -26,7 +26,7 @@ function describeWrite(
     case 'job.complete': {
       const { signature, skipReason = '' } = write.body;
       return {
-        kind: 'completion',
+        kind: signature ? 'signOff' : 'skip',
         details: [signature?.signerName ?? skipReason],
       };
     }

@@ -6,6 +6,7 @@ export function useLoginEvents(
 ): PagedList<LoginEvent> {
   return usePagedQuery({
     queryKey: ['loginEvents', { userId }],
+    staleTime: 0,
     path: '/login-events',
     params: { userId },
   });

@@ -4,16 +4,18 @@ import { Screen } from '../../components/layout/Screen';
 import { SyncSummary } from '../../components/sync/SyncSummary';
 import { UnsentGroupCard } from '../../components/sync/UnsentGroupCard';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { ConnectionBadge } from '../../components/ui/ConnectionBadge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { useConnection } from '../../data/core/useConnection';
 import { useUnsentCounts } from '../../data/core/useUnsentWork';
 import { useSyncStatus } from '../../data/sync/useSyncStatus';
+import { useIsWide } from '../../hooks/useIsWide';
 import { SPACE } from '../../theme/metrics';
+import { LiveBadge } from '../shared/LiveBadge';
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
+  const isWide = useIsWide();
   const connection = useConnection();
   const { unsentCount, failedCount } = useUnsentCounts();
   const { groups, sendNow, retryGroup, discardGroup } = useSyncStatus();
@@ -32,7 +34,7 @@ export function SyncStatusScreen(): ReactNode {
       narrow
       scroll={false}
       title={t('title')}
-      actions={<ConnectionBadge {...connection} />}
+      actions={!isWide && <LiveBadge />}
     >
       <List
         data={groups}

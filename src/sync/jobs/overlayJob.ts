@@ -78,16 +78,15 @@ function applyWrite(
   }
 }
 
-/** Applies a cleaner's `writes` to the server's copy by the server's own rules. */
-export function overlayJob(
-  serverJob: Job,
+function applyWrites(
+  baseJob: Job,
   writes: readonly Write[],
   session: Session,
 ): Job {
   if (writes.length === 0) {
-    return serverJob;
+    return baseJob;
   }
-  let job = serverJob;
+  let job = baseJob;
   const tasks = new Map<string, TaskView>(
     job.tasks.map(task => [task.id, task]),
   );
@@ -108,4 +107,23 @@ export function overlayJob(
     }
   }
   return mergeTasks(job, [...tasks.values()]);
+}
+
+const lastOverlays = new WeakMap<Job, { writes: readonly Write[]; job: Job }>();
+
+/**
+ * Applies a cleaner's `writes` to the server's copy by the server's own rules.
+ * Continues from the previous result where it can, so a tap applies one write.
+ */
+export function overlayJob(
+  serverJob: Job,
+  writes: readonly Write[],
+  session: Session,
+): Job {
+  const last = lastOverlays.get(serverJob);
+  const job = last?.writes.every((write, index) => write === writes[index])
+    ? applyWrites(last.job, writes.slice(last.writes.length), session)
+    : applyWrites(serverJob, writes, session);
+  lastOverlays.set(serverJob, { writes, job });
+  return job;
 }
