@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/layout/Column';
+import { FreezeOnBlur } from '../../components/layout/FreezeOnBlur';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -59,47 +60,49 @@ export function HistoryScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      narrow
-      scroll={false}
-      title={t('common:tabs.History')}
-      subtitle={formatDate(range.from, 'month')}
-      actions={
-        <>
-          <IconButton
-            icon="chevron-left"
-            label={t('history.previousMonth')}
-            onPress={() => setMonthOffset(monthOffset - 1)}
-          />
-          <IconButton
-            icon="chevron-right"
-            label={t('history.nextMonth')}
-            disabled={monthOffset === 0}
-            onPress={() => setMonthOffset(monthOffset + 1)}
-          />
-        </>
-      }
-    >
-      <List
-        key={range.from}
-        query={jobList}
-        data={days}
-        gap={SPACE.md}
-        keyExtractor={([date]) => date}
-        renderItem={({ item: [date, dayJobs] }) => (
-          <HistoryDayCard date={date} jobs={dayJobs} />
-        )}
-        ListHeaderComponent={<>{totals}</>}
-        skeleton={<Skeleton height={128} />}
-        empty={
-          <EmptyState
-            icon="clock-rotate-left"
-            title={t('history.emptyTitle')}
-            message={t('history.emptyMessage')}
-          />
+    <FreezeOnBlur>
+      <Screen
+        narrow
+        scroll={false}
+        title={t('common:tabs.History')}
+        subtitle={formatDate(range.from, 'month')}
+        actions={
+          <>
+            <IconButton
+              icon="chevron-left"
+              label={t('history.previousMonth')}
+              onPress={() => setMonthOffset(monthOffset - 1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('history.nextMonth')}
+              disabled={monthOffset === 0}
+              onPress={() => setMonthOffset(monthOffset + 1)}
+            />
+          </>
         }
-      />
-    </Screen>
+      >
+        <List
+          key={range.from}
+          query={jobList}
+          data={days}
+          gap={SPACE.md}
+          keyExtractor={([date]) => date}
+          renderItem={({ item: [date, dayJobs] }) => (
+            <HistoryDayCard date={date} jobs={dayJobs} />
+          )}
+          ListHeaderComponent={<>{totals}</>}
+          skeleton={<Skeleton height={128} />}
+          empty={
+            <EmptyState
+              icon="clock-rotate-left"
+              title={t('history.emptyTitle')}
+              message={t('history.emptyMessage')}
+            />
+          }
+        />
+      </Screen>
+    </FreezeOnBlur>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { AreaTasks } from '@spruceline/contract';
+import type { TaskEntry } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,36 +7,54 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { SIZE, SPACE } from '../../theme/metrics';
 import { AreaCardSlice } from './AreaCardSlice';
+import { useJobSelector, useJobStore } from './JobStore';
+import { findArea } from './taskListItems';
 
 interface Props {
-  area: AreaTasks;
+  areaId: string;
   isRunning: boolean;
   userId: string;
   /** The tasks of the latest "Tick all", in any area. */
-  bulkTickedIds: readonly string[];
+  bulkTickedIds: ReadonlySet<string>;
   onSetTasksDone: (taskIds: string[], done: boolean) => void;
 }
 
+/** A task with a reason was left undone on purpose. */
+function isOpen(task: TaskEntry): boolean {
+  return !task.done && task.notDoneReason === null;
+}
+
 export function AreaFooter({
-  area,
+  areaId,
   isRunning,
   userId,
   bulkTickedIds,
   onSetTasksDone,
 }: Props): ReactNode {
   const { t } = useTranslation('cleaner');
+  const store = useJobStore();
+  const getTaskIds = (predicate: (task: TaskEntry) => boolean): string[] =>
+    store
+      .getState()
+      .tasks.filter(task => task.areaId === areaId && predicate(task))
+      .map(task => task.id);
+  const isUndoable = (task: TaskEntry): boolean =>
+    task.doneBy === userId && bulkTickedIds.has(task.id);
+  const area = useJobSelector(job => {
+    const { areaName, tasks = [] } = findArea(job.tasks, areaId) ?? {};
+    return {
+      areaName,
+      hasOpenTasks: tasks.some(isOpen),
+      isUntouched: tasks.every(isOpen),
+      canUndo: tasks.some(isUndoable),
+    };
+  });
+
   if (!isRunning) {
     return <AreaCardSlice position="bottom" />;
   }
-
-  // A task with a reason was left undone on purpose.
-  const openIds = area.tasks
-    .filter(task => !task.done && task.notDoneReason === null)
-    .map(task => task.id);
-  if (openIds.length > 0) {
-    const label = t(
-      openIds.length === area.tasks.length ? 'area.tickAll' : 'area.tickRest',
-    );
+  if (area.hasOpenTasks) {
+    const label = t(area.isUntouched ? 'area.tickAll' : 'area.tickRest');
     return (
       <AreaCardSlice position="bottom">
         <Button
@@ -45,28 +63,24 @@ export function AreaFooter({
           icon="check-double"
           label={label}
           aria-label={`${label}: ${area.areaName}`}
-          onPress={() => onSetTasksDone(openIds, true)}
+          onPress={() => onSetTasksDone(getTaskIds(isOpen), true)}
           style={styles.tickAll}
         />
       </AreaCardSlice>
     );
   }
-
-  const undoableIds = area.tasks
-    .filter(task => task.doneBy === userId && bulkTickedIds.includes(task.id))
-    .map(task => task.id);
   return (
     <AreaCardSlice position="bottom">
       <Row style={styles.status}>
         <Text color="inkMuted" style={styles.statusText}>
           {t('area.nothingLeft')}
         </Text>
-        {undoableIds.length > 0 && (
+        {area.canUndo && (
           <Button
             compact
             variant="text"
             label={t('area.undo')}
-            onPress={() => onSetTasksDone(undoableIds, false)}
+            onPress={() => onSetTasksDone(getTaskIds(isUndoable), false)}
           />
         )}
       </Row>

@@ -1,34 +1,36 @@
-import type { AreaTasks } from '@spruceline/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AREA_ICONS } from '../../components/ui/domainIcons';
-import { SectionBand } from '../../components/ui/SectionBand';
+import {
+  SectionBand,
+  type SectionBandProps,
+} from '../../components/ui/SectionBand';
 import { AreaCardSlice } from './AreaCardSlice';
+import { useJobSelector } from './JobStore';
+import { findArea } from './taskListItems';
 
-interface Props extends Omit<AreaTasks, 'tasks'> {
-  taskCount: number;
+interface Props {
+  areaId: string;
   isExpanded: boolean;
-  onToggle: (areaId: string) => void;
+  onToggle: () => void;
 }
 
-export const AreaHeader = memo(function AreaHeader({
-  areaId,
-  areaName,
-  areaType,
-  doneCount,
-  taskCount,
-  isExpanded,
-  onToggle,
-}: Props): ReactNode {
+export function AreaHeader({ areaId, isExpanded, onToggle }: Props): ReactNode {
+  const bandProps = useJobSelector((job): SectionBandProps | undefined => {
+    const area = findArea(job.tasks, areaId);
+    return (
+      area && {
+        title: area.areaName,
+        icon: AREA_ICONS[area.areaType],
+        iconColor: area.doneCount === area.tasks.length ? 'accent' : 'ink',
+        caption: `${area.doneCount}/${area.tasks.length}`,
+      }
+    );
+  });
   return (
-    <AreaCardSlice position={isExpanded ? 'top' : 'whole'}>
-      <SectionBand
-        title={areaName}
-        icon={AREA_ICONS[areaType]}
-        iconColor={doneCount === taskCount ? 'accent' : 'ink'}
-        caption={`${doneCount}/${taskCount}`}
-        expanded={isExpanded}
-        onToggle={() => onToggle(areaId)}
-      />
-    </AreaCardSlice>
+    bandProps && (
+      <AreaCardSlice position={isExpanded ? 'top' : 'whole'}>
+        <SectionBand {...bandProps} expanded={isExpanded} onToggle={onToggle} />
+      </AreaCardSlice>
+    )
   );
-});
+}

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { Job } from '@spruceline/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionNote } from '../../components/permissions/PermissionNote';
 import { BarRow } from '../../components/ui/BarRow';
@@ -8,19 +7,17 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useLocationWatch } from '../../data/location/useLocationWatch';
 import { DraftNotice } from '../irregularityForm/DraftNotice';
-
-interface Props extends Pick<Job, 'id' | 'status' | 'accessNotes' | 'note'> {
-  hasFailedSync: boolean;
-}
+import { useJobFields, useJobSelector } from './JobStore';
 
 /** What a cleaner needs to know before the tasks. */
-export const JobBriefing = memo(function JobBriefing({
-  id,
-  status,
-  hasFailedSync,
-  accessNotes,
-  note,
-}: Props): ReactNode {
+export function JobBriefing(): ReactNode {
+  const { id, status, accessNotes, note } = useJobFields(
+    'id',
+    'status',
+    'accessNotes',
+    'note',
+  );
+  const hasFailedSync = useJobSelector(job => job.syncState === 'failed');
   const { t } = useTranslation('cleaner');
   const navigation = useNavigation();
   const isOpen = status === 'scheduled' || status === 'in_progress';
@@ -58,4 +55,4 @@ export const JobBriefing = memo(function JobBriefing({
       ) : null}
     </>
   );
-});
+}

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonPair } from '../../components/cleaner/ButtonPair';
-import { UndoneTasks } from '../../components/cleaner/UndoneTasks';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useToast } from '../../components/ui/useToast';
-import type { JobView } from '../../data/jobs/jobTypes';
 import { useJobActions } from '../../data/jobs/useJobActions';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
+import { useJobFields, useJobStore } from './JobStore';
 import { StartJobDialog } from './StartJobDialog';
+import { UndoneTasksDialog } from './UndoneTasksDialog';
 
-export function JobFooter({ job }: { job: JobView }): ReactNode {
+export function JobFooter(): ReactNode {
+  const store = useJobStore();
+  const job = useJobFields('id', 'date', 'status');
   const { t } = useTranslation('cleaner');
   const { today } = useFormat();
   const navigation = useNavigation();
@@ -19,7 +20,6 @@ export function JobFooter({ job }: { job: JobView }): ReactNode {
   const save = useSaveAction();
   const { startJob } = useJobActions(job.id);
   const [dialog, setDialog] = useState<'start' | 'undone' | null>(null);
-  const undoneCount = job.taskCount - job.doneCount;
 
   function openScreen(name: 'IrregularityForm' | 'Signature' | 'Report'): void {
     setDialog(null);
@@ -35,9 +35,10 @@ export function JobFooter({ job }: { job: JobView }): ReactNode {
   }
 
   function handleFinish(): void {
-    if (job.doneCount === 0) {
+    const { doneCount, taskCount } = store.getState();
+    if (doneCount === 0) {
       showToast(t('finish.noTaskDone'), { isError: true });
-    } else if (undoneCount > 0) {
+    } else if (doneCount < taskCount) {
       setDialog('undone');
     } else {
       openScreen('Signature');
@@ -69,20 +70,12 @@ export function JobFooter({ job }: { job: JobView }): ReactNode {
         }}
         primary={getPrimaryAction()}
       />
-      {dialog === 'start' && (
-        <StartJobDialog job={job} onClose={() => setDialog(null)} />
-      )}
+      {dialog === 'start' && <StartJobDialog onClose={() => setDialog(null)} />}
       {dialog === 'undone' && (
-        <ConfirmDialog
-          title={t('finish.undoneTitle', { count: undoneCount })}
-          message={t('finish.undoneMessage', { count: undoneCount })}
-          cancelLabel={t('finish.keepWorking')}
-          confirmLabel={t('finish.finishAnyway')}
+        <UndoneTasksDialog
           onClose={() => setDialog(null)}
           onConfirm={() => openScreen('Signature')}
-        >
-          <UndoneTasks tasks={job.tasks} initialCount={4} />
-        </ConfirmDialog>
+        />
       )}
     </>
   );

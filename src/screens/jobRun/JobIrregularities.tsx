@@ -1,5 +1,4 @@
-import type { Job } from '@spruceline/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarRow } from '../../components/ui/BarRow';
 import {
@@ -9,10 +8,10 @@ import {
 import { SectionCard } from '../../components/ui/SectionCard';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
+import { useJobFields } from './JobStore';
 
-export const JobIrregularities = memo(function JobIrregularities({
-  irregularities,
-}: Pick<Job, 'irregularities'>): ReactNode {
+export function JobIrregularities(): ReactNode {
+  const { irregularities } = useJobFields('irregularities');
   const { t } = useTranslation(['cleaner', 'common']);
   const { formatTime } = useFormat();
   if (irregularities.length === 0) {
@@ -39,4 +38,4 @@ export const JobIrregularities = memo(function JobIrregularities({
       ))}
     </SectionCard>
   );
-});
+}

@@ -5,27 +5,55 @@ import { Row } from '../../components/layout/Row';
 import { JobStatusBadge } from '../../components/ui/JobStatusBadge';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
-import type { JobView } from '../../data/jobs/jobTypes';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/metrics';
+import { useJobFields } from './JobStore';
 import { useEntryAddress } from './useEntryAddress';
 
 /** This block does not scroll, so large text must leave room for the tasks. */
 const MAX_FONT_SCALE = 1.3;
 
-export function JobProgress({ job }: { job: JobView }): ReactNode {
-  const { t } = useTranslation(['cleaner', 'common']);
+function DoneCount(): ReactNode {
+  const { t } = useTranslation();
+  const { doneCount, taskCount } = useJobFields('doneCount', 'taskCount');
+  return (
+    <Text
+      variant="heading"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.count}
+    >
+      {t('tasks.progress', { done: doneCount, count: taskCount })}
+    </Text>
+  );
+}
+
+function DoneBar(): ReactNode {
+  const { doneCount, taskCount } = useJobFields('doneCount', 'taskCount');
+  return <ProgressBar value={doneCount} max={taskCount} />;
+}
+
+export function JobProgress(): ReactNode {
+  const { t } = useTranslation('cleaner');
   const { today, formatDay, formatClockTime, formatTimeOn } = useFormat();
-  const startAddress = useEntryAddress({
-    ...job,
-    lat: job.startLat,
-    isPending: job.isStartPending,
-  });
+  const job = useJobFields('status', 'date', 'startTime', 'startedAt');
+  const start = useJobFields(
+    'address',
+    'siteProximity',
+    'startLat',
+    'isStartPending',
+  );
+  const formatEntryAddress = useEntryAddress();
   const caption = job.startedAt
     ? joinParts(
         t('job.started', { time: formatTimeOn(job.startedAt, today) }),
-        startAddress,
+        formatEntryAddress({
+          ...start,
+          lat: start.startLat,
+          isPending: start.isStartPending,
+        }),
       )
     : joinParts(
         formatDay(job.date, 'long'),
@@ -34,13 +62,8 @@ export function JobProgress({ job }: { job: JobView }): ReactNode {
 
   return (
     <View>
-      <Row wrap justify="space-between" gap="xs">
-        <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {t('common:tasks.progress', {
-            done: job.doneCount,
-            count: job.taskCount,
-          })}
-        </Text>
+      <Row gap="xs">
+        <DoneCount />
         <JobStatusBadge status={job.status} />
       </Row>
       <Text
@@ -51,11 +74,12 @@ export function JobProgress({ job }: { job: JobView }): ReactNode {
       >
         {caption}
       </Text>
-      <ProgressBar value={job.doneCount} max={job.taskCount} />
+      <DoneBar />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  count: { flex: 1 },
   caption: { marginTop: 2, marginBottom: SPACE.sm },
 });

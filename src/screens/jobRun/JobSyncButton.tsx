@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SyncBadge } from '../../components/ui/SyncBadge';
 import { Touchable } from '../../components/ui/Touchable';
 import { useConnection } from '../../data/core/useConnection';
-import type { JobView } from '../../data/jobs/jobTypes';
 import { RADIUS, SIZE } from '../../theme/metrics';
+import { useJobFields } from './JobStore';
 
 /** Online, a tick is confirmed within this time, so the badge does not flicker. */
 const BADGE_DELAY_MS = 1500;
 
-export const JobSyncButton = memo(function JobSyncButton({
-  syncState,
-}: Pick<JobView, 'syncState'>): ReactNode {
+export function JobSyncButton(): ReactNode {
+  const { syncState } = useJobFields('syncState');
   const { t } = useTranslation('cleaner');
   const navigation = useNavigation();
   const isLive = useConnection().status === 'live';
@@ -41,7 +40,7 @@ export const JobSyncButton = memo(function JobSyncButton({
       <SyncBadge state={syncState} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   target: {

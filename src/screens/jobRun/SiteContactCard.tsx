@@ -1,20 +1,19 @@
-import type { Job } from '@spruceline/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarRow } from '../../components/ui/BarRow';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { useSession } from '../../data/account/useSession';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useFormat } from '../../i18n/useFormat';
+import { useJobFields } from './JobStore';
 
-type Props = Pick<Job, 'customerName' | 'siteAddress' | 'contact' | 'workers'>;
-
-export const SiteContactCard = memo(function SiteContactCard({
-  customerName,
-  siteAddress,
-  contact,
-  workers,
-}: Props): ReactNode {
+export function SiteContactCard(): ReactNode {
+  const { customerName, siteAddress, contact, workers } = useJobFields(
+    'customerName',
+    'siteAddress',
+    'contact',
+    'workers',
+  );
   const { t } = useTranslation('cleaner');
   const { formatNames } = useFormat();
   const { openMap, callPhone } = useExternalLinks();
@@ -52,4 +51,4 @@ export const SiteContactCard = memo(function SiteContactCard({
       )}
     </SectionCard>
   );
-});
+}

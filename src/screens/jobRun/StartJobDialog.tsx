@@ -1,21 +1,21 @@
-import type { JobSummary } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useJobActions } from '../../data/jobs/useJobActions';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
+import { useJobFields } from './JobStore';
 
 interface Props {
-  job: Pick<JobSummary, 'id' | 'date'>;
   /** A task to tick after the start. */
   taskId?: string;
   onClose: () => void;
 }
 
-export function StartJobDialog({ job, taskId, onClose }: Props): ReactNode {
+export function StartJobDialog({ taskId, onClose }: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   const { today, formatDate } = useFormat();
+  const job = useJobFields('id', 'date');
   const save = useSaveAction();
   const { startJob, setTaskDone } = useJobActions(job.id);
 

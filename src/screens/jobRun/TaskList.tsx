@@ -1,129 +1,98 @@
 import { xor } from 'es-toolkit';
-import {
-  useCallback,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/layout/Column';
 import { List } from '../../components/ui/List';
 import { useSession } from '../../data/account/useSession';
-import type { JobView } from '../../data/jobs/jobTypes';
 import { SPACE } from '../../theme/metrics';
 import { AreaFooter } from './AreaFooter';
 import { AreaHeader } from './AreaHeader';
 import { JobBriefing } from './JobBriefing';
 import { JobIrregularities } from './JobIrregularities';
+import { useJobFields, useJobSelector, useJobStore } from './JobStore';
 import { SiteContactCard } from './SiteContactCard';
 import {
   getCompletedAreaIds,
-  getItemKey,
-  getItemType,
   getTaskListItems,
+  parseItem,
   type TaskListItem,
 } from './taskListItems';
 import { TaskPromptDialog } from './TaskPromptDialog';
 import { TaskRow } from './TaskRow';
 import { useTaskHandlers } from './useTaskHandlers';
 
-export function TaskList({ job }: { job: JobView }): ReactNode {
-  const { tasks, status } = job;
+export function TaskList(): ReactNode {
+  const store = useJobStore();
+  const { id: jobId, status } = useJobFields('id', 'status');
   const userId = useSession().user.id;
-  const { handlers, prompt, bulkTickedIds } = useTaskHandlers(job.id, status);
+  const { prompt, bulkTickedIds, ...handlers } = useTaskHandlers(jobId, status);
   // Areas never collapse by themselves later: rows would move under the thumb.
   const [collapsedAreaIds, setCollapsedAreaIds] = useState(() =>
-    getCompletedAreaIds(tasks),
+    getCompletedAreaIds(store.getState().tasks),
   );
-  const items = useMemo(
-    () => getTaskListItems(tasks, collapsedAreaIds),
-    [tasks, collapsedAreaIds],
+  const items = useJobSelector(job =>
+    getTaskListItems(job.tasks, collapsedAreaIds),
   );
+  // After the start, the address makes room for the tasks.
+  const isOnSite = status !== 'scheduled';
 
-  const toggleArea = useCallback(
-    (areaId: string) => setCollapsedAreaIds(ids => xor(ids, [areaId])),
-    [],
-  );
-
-  const renderItem = useCallback(
-    ({ item }: { item: TaskListItem }): ReactElement => {
-      if (!('part' in item)) {
+  function renderItem({ item }: { item: TaskListItem }): ReactElement {
+    const { type, id } = parseItem(item);
+    switch (type) {
+      case 'header':
+        return (
+          <AreaHeader
+            areaId={id}
+            isExpanded={!collapsedAreaIds.includes(id)}
+            onToggle={() => setCollapsedAreaIds(ids => xor(ids, [id]))}
+          />
+        );
+      case 'footer':
+        return (
+          <AreaFooter
+            areaId={id}
+            isRunning={status === 'in_progress'}
+            userId={userId}
+            bulkTickedIds={bulkTickedIds}
+            onSetTasksDone={handlers.setTasksDone}
+          />
+        );
+      default:
         return (
           <TaskRow
-            task={item}
+            taskId={id}
             jobStatus={status}
             userId={userId}
             onToggle={handlers.toggleTask}
             onEditReason={handlers.editReason}
           />
         );
-      }
-      const { tasks: areaTasks, ...areaFields } = item.area;
-      return item.part === 'header' ? (
-        <AreaHeader
-          {...areaFields}
-          taskCount={areaTasks.length}
-          isExpanded={item.isExpanded}
-          onToggle={toggleArea}
-        />
-      ) : (
-        <AreaFooter
-          area={item.area}
-          isRunning={status === 'in_progress'}
-          userId={userId}
-          bulkTickedIds={bulkTickedIds}
-          onSetTasksDone={handlers.setTasksDone}
-        />
-      );
-    },
-    [bulkTickedIds, handlers, status, toggleArea, userId],
-  );
-
-  // After the start, the address makes room for the tasks.
-  const isOnSite = status !== 'scheduled';
-  const siteCard = (
-    <SiteContactCard
-      customerName={job.customerName}
-      siteAddress={job.siteAddress}
-      contact={job.contact}
-      workers={job.workers}
-    />
-  );
+    }
+  }
 
   return (
     <>
       <List
         data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
+        keyExtractor={item => item}
+        getItemType={item => parseItem(item).type}
         renderItem={renderItem}
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <Column style={styles.section}>
-            <JobBriefing
-              id={job.id}
-              status={status}
-              hasFailedSync={job.syncState === 'failed'}
-              accessNotes={job.accessNotes}
-              note={job.note}
-            />
-            {!isOnSite && siteCard}
+            <JobBriefing />
+            {!isOnSite && <SiteContactCard />}
           </Column>
         }
         ListFooterComponent={
           <Column style={styles.section}>
-            <JobIrregularities irregularities={job.irregularities} />
-            {isOnSite && siteCard}
+            <JobIrregularities />
+            {isOnSite && <SiteContactCard />}
           </Column>
         }
       />
       {prompt && (
-        <TaskPromptDialog
-          {...prompt}
-          job={job}
-          onClose={handlers.closePrompt}
-        />
+        <TaskPromptDialog {...prompt} onClose={handlers.closePrompt} />
       )}
     </>
   );

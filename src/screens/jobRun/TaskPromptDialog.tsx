@@ -1,4 +1,3 @@
-import type { JobSummary } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonDialog } from '../../components/cleaner/ReasonDialog';
@@ -12,19 +11,13 @@ import type { TaskPrompt } from './useTaskHandlers';
 const REASON_KEYS = ['inUse', 'locked', 'noSupplies', 'notNeeded'] as const;
 
 interface Props extends TaskPrompt {
-  job: JobSummary;
   onClose: () => void;
 }
 
-export function TaskPromptDialog({
-  kind,
-  task,
-  job,
-  onClose,
-}: Props): ReactNode {
+export function TaskPromptDialog({ kind, task, onClose }: Props): ReactNode {
   const { t } = useTranslation(['cleaner', 'common']);
   const save = useSaveAction();
-  const { setTaskDone, setNotDoneReason } = useJobActions(job.id);
+  const { setTaskDone, setNotDoneReason } = useJobActions(task.jobId);
 
   function closeAndSave(write: () => void): void {
     onClose();
@@ -33,7 +26,7 @@ export function TaskPromptDialog({
 
   switch (kind) {
     case 'start':
-      return <StartJobDialog job={job} taskId={task.id} onClose={onClose} />;
+      return <StartJobDialog taskId={task.id} onClose={onClose} />;
     case 'untick':
       return (
         <ConfirmDialog

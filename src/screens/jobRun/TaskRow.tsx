@@ -1,5 +1,5 @@
 import type { JobStatus } from '@spruceline/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '../../components/ui/CheckboxRow';
 import { IconButton } from '../../components/ui/IconButton';
@@ -7,18 +7,19 @@ import type { TaskView } from '../../data/jobs/jobTypes';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { AreaCardSlice } from './AreaCardSlice';
+import { useJobSelector } from './JobStore';
 import { useEntryAddress } from './useEntryAddress';
 
 interface Props {
-  task: TaskView;
+  taskId: string;
   jobStatus: JobStatus;
   userId: string;
   onToggle: (task: TaskView) => void;
   onEditReason: (task: TaskView) => void;
 }
 
-export const TaskRow = memo(function TaskRow({
-  task,
+export function TaskRow({
+  taskId,
   jobStatus,
   userId,
   onToggle,
@@ -26,23 +27,29 @@ export const TaskRow = memo(function TaskRow({
 }: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   const { formatTime } = useFormat();
-  const address = useEntryAddress(task);
+  const formatEntryAddress = useEntryAddress();
+  const task = useJobSelector(job => job.tasks.find(({ id }) => id === taskId));
+  if (!task) {
+    return null;
+  }
 
-  function getCaption(): string | undefined {
-    if (task.done && task.doneAt) {
-      const partnerName = task.doneBy !== userId && task.doneByName;
-      return joinParts(formatTime(task.doneAt), partnerName, address);
-    }
-    return task.notDoneReason
-      ? t('task.notDone', { reason: task.notDoneReason })
-      : undefined;
+  const { doneAt, doneBy, doneByName, notDoneReason } = task;
+  let caption: string | undefined;
+  if (task.done && doneAt) {
+    caption = joinParts(
+      formatTime(doneAt),
+      doneBy !== userId && doneByName,
+      formatEntryAddress(task),
+    );
+  } else if (notDoneReason) {
+    caption = t('task.notDone', { reason: notDoneReason });
   }
 
   return (
     <AreaCardSlice position="middle">
       <CheckboxRow
         label={task.label}
-        caption={getCaption()}
+        caption={caption}
         captionColor={task.done ? 'inkMuted' : 'caution'}
         captionLines={task.done ? 1 : undefined}
         value={task.done}
@@ -63,4 +70,4 @@ export const TaskRow = memo(function TaskRow({
       />
     </AreaCardSlice>
   );
-});
+}

@@ -1,45 +1,43 @@
-import { groupTasksByArea, type AreaTasks } from '@spruceline/contract';
-import type { TaskView } from '../../data/jobs/jobTypes';
+import {
+  groupTasksByArea,
+  type AreaTasks,
+  type TaskEntry,
+} from '@spruceline/contract';
 
-interface AreaItem {
-  part: 'header' | 'footer';
-  id: string;
-  area: AreaTasks;
-  isExpanded: boolean;
-}
-
-/** Tasks are items themselves, so an unchanged task keeps its identity and skips rendering. */
-export type TaskListItem = TaskView | AreaItem;
+/** A row's type and the id of its task or area. A tick changes no item. */
+export type TaskListItem = `${'header' | 'task' | 'footer'}:${string}`;
 
 /** Flattens area cards into rows, so that a long area is virtualised too. */
 export function getTaskListItems(
-  tasks: readonly TaskView[],
+  tasks: readonly TaskEntry[],
   collapsedAreaIds: readonly string[],
 ): TaskListItem[] {
-  return groupTasksByArea(tasks).flatMap(area => {
-    const isExpanded = !collapsedAreaIds.includes(area.areaId);
-    const createItem = (part: AreaItem['part']): AreaItem => ({
-      part,
-      id: `${part}:${area.areaId}`,
-      area,
-      isExpanded,
-    });
-    return isExpanded
-      ? [createItem('header'), ...area.tasks, createItem('footer')]
-      : [createItem('header')];
-  });
+  return groupTasksByArea(tasks).flatMap((area): TaskListItem[] =>
+    collapsedAreaIds.includes(area.areaId)
+      ? [`header:${area.areaId}`]
+      : [
+          `header:${area.areaId}`,
+          ...area.tasks.map(task => `task:${task.id}` as const),
+          `footer:${area.areaId}`,
+        ],
+  );
 }
 
-export function getCompletedAreaIds(tasks: readonly TaskView[]): string[] {
+export function parseItem(item: TaskListItem): { type: string; id: string } {
+  const [type = '', id = ''] = item.split(':');
+  return { type, id };
+}
+
+export function getCompletedAreaIds(tasks: readonly TaskEntry[]): string[] {
   return groupTasksByArea(tasks)
     .filter(area => area.doneCount === area.tasks.length)
     .map(area => area.areaId);
 }
 
-export function getItemKey(item: TaskListItem): string {
-  return item.id;
-}
-
-export function getItemType(item: TaskListItem): string {
-  return 'part' in item ? item.part : 'task';
+/** Undefined between an area's removal and the list's next render. */
+export function findArea(
+  tasks: readonly TaskEntry[],
+  areaId: string,
+): AreaTasks | undefined {
+  return groupTasksByArea(tasks.filter(task => task.areaId === areaId))[0];
 }

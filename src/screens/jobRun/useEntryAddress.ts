@@ -7,10 +7,11 @@ interface Entry extends Omit<EntryLocation, 'lng'> {
 }
 
 /** The server resolves addresses, so an unsent entry with a position has none yet. */
-export function useEntryAddress(entry: Entry): string {
+export function useEntryAddress(): (entry: Entry) => string {
   const { t } = useTranslation('cleaner');
   const { formatAddress } = useFormat();
-  return entry.isPending && entry.lat !== null
-    ? t('job.addressPending')
-    : formatAddress(entry);
+  return entry =>
+    entry.isPending && entry.lat !== null
+      ? t('job.addressPending')
+      : formatAddress(entry);
 }

@@ -1,5 +1,5 @@
 import type { JobStatus } from '@spruceline/contract';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSession } from '../../data/account/useSession';
 import type { TaskView } from '../../data/jobs/jobTypes';
 import { useJobActions } from '../../data/jobs/useJobActions';
@@ -11,50 +11,43 @@ export interface TaskPrompt {
 }
 
 interface TaskHandlers {
+  prompt: TaskPrompt | null;
+  bulkTickedIds: ReadonlySet<string>;
   toggleTask: (task: TaskView) => void;
   editReason: (task: TaskView) => void;
   setTasksDone: (taskIds: string[], done: boolean) => void;
   closePrompt: () => void;
 }
 
-interface TaskInteraction {
-  /** Keeps its identity across ticks, because rows are memoised on it. */
-  handlers: TaskHandlers;
-  prompt: TaskPrompt | null;
-  bulkTickedIds: string[];
-}
-
 export function useTaskHandlers(
   jobId: string,
   jobStatus: JobStatus,
-): TaskInteraction {
+): TaskHandlers {
   const userId = useSession().user.id;
   const save = useSaveAction();
   const actions = useJobActions(jobId);
   const [prompt, setPrompt] = useState<TaskPrompt | null>(null);
-  const [bulkTickedIds, setBulkTickedIds] = useState<string[]>([]);
+  const [bulkTickedIds, setBulkTickedIds] = useState(new Set<string>());
+  const isEditable = jobStatus === 'scheduled' || jobStatus === 'in_progress';
 
-  const handlers = useMemo<TaskHandlers>(
-    () => ({
-      toggleTask(task) {
-        if (jobStatus === 'scheduled') {
-          setPrompt({ kind: 'start', task });
-        } else if (task.done && task.doneBy !== userId) {
-          setPrompt({ kind: 'untick', task });
-        } else {
-          save(() => actions.setTaskDone(task.id, !task.done));
-        }
-      },
-      editReason: task => setPrompt({ kind: 'reason', task }),
-      setTasksDone(taskIds, done) {
-        if (save(() => actions.setTasksDone(taskIds, done))) {
-          setBulkTickedIds(done ? taskIds : []);
-        }
-      },
-      closePrompt: () => setPrompt(null),
-    }),
-    [actions, jobStatus, save, userId],
-  );
-
-  return { handlers, prompt, bulkTickedIds };
+  return {
+    prompt: isEditable ? prompt : null,
+    bulkTickedIds,
+    toggleTask(task) {
+      if (jobStatus === 'scheduled') {
+        setPrompt({ kind: 'start', task });
+      } else if (task.done && task.doneBy !== userId) {
+        setPrompt({ kind: 'untick', task });
+      } else {
+        save(() => actions.setTaskDone(task.id, !task.done));
+      }
+    },
+    editReason: task => setPrompt({ kind: 'reason', task }),
+    setTasksDone(taskIds, done) {
+      if (save(() => actions.setTasksDone(taskIds, done))) {
+        setBulkTickedIds(new Set(done ? taskIds : []));
+      }
+    },
+    closePrompt: () => setPrompt(null),
+  };
 }

@@ -2,6 +2,7 @@ import type { JobSummary } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TodayJobCard } from '../../components/cleaner/TodayJobCard';
+import { FreezeOnBlur } from '../../components/layout/FreezeOnBlur';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { ConnectionBadge } from '../../components/ui/ConnectionBadge';
@@ -41,57 +42,59 @@ export function TodayScreen({
   }
 
   return (
-    <Screen
-      title={t('common:tabs.Today')}
-      subtitle={joinParts(
-        formatDate(today, 'long'),
-        count > 0 && t('jobCount', { count }),
-      )}
-      actions={
-        !isWide &&
-        connection.status === 'offline' && (
-          <ConnectionBadge status="offline" offlineSince={null} />
-        )
-      }
-      onRefresh={schedule.refetch}
-    >
-      {schedule.items.map(job => (
-        <DraftNotice key={job.id} jobId={job.id} siteName={job.siteName} />
-      ))}
-      <QueryState
-        query={schedule}
-        isEmpty={!schedule.hasData}
-        skeleton={<Skeleton count={3} height={120} />}
+    <FreezeOnBlur>
+      <Screen
+        title={t('common:tabs.Today')}
+        subtitle={joinParts(
+          formatDate(today, 'long'),
+          count > 0 && t('jobCount', { count }),
+        )}
+        actions={
+          !isWide &&
+          connection.status === 'offline' && (
+            <ConnectionBadge status="offline" offlineSince={null} />
+          )
+        }
+        onRefresh={schedule.refetch}
       >
-        <TwoColumns
-          left={
-            todayJobs.length === 0 ? (
-              <EmptyState
-                icon="mug-hot"
-                title={t('today.emptyTitle')}
-                message={t('today.emptyMessage')}
-              />
-            ) : (
-              todayJobs.map(job => (
-                <TodayJobCard
-                  key={job.id}
-                  job={job}
-                  syncState={job.syncState}
-                  onPress={() => openJob(job)}
+        {schedule.items.map(job => (
+          <DraftNotice key={job.id} jobId={job.id} siteName={job.siteName} />
+        ))}
+        <QueryState
+          query={schedule}
+          isEmpty={!schedule.hasData}
+          skeleton={<Skeleton count={3} height={120} />}
+        >
+          <TwoColumns
+            left={
+              todayJobs.length === 0 ? (
+                <EmptyState
+                  icon="mug-hot"
+                  title={t('today.emptyTitle')}
+                  message={t('today.emptyMessage')}
                 />
-              ))
-            )
-          }
-          right={upcomingDays.map(([date, jobs]) => (
-            <UpcomingDayCard
-              key={date}
-              date={date}
-              jobs={jobs}
-              onOpenJob={openJob}
-            />
-          ))}
-        />
-      </QueryState>
-    </Screen>
+              ) : (
+                todayJobs.map(job => (
+                  <TodayJobCard
+                    key={job.id}
+                    job={job}
+                    syncState={job.syncState}
+                    onPress={() => openJob(job)}
+                  />
+                ))
+              )
+            }
+            right={upcomingDays.map(([date, jobs]) => (
+              <UpcomingDayCard
+                key={date}
+                date={date}
+                jobs={jobs}
+                onOpenJob={openJob}
+              />
+            ))}
+          />
+        </QueryState>
+      </Screen>
+    </FreezeOnBlur>
   );
 }
