@@ -1,5 +1,6 @@
 import pg, { type PoolClient } from 'pg';
 import type { DataSource, EntityManager } from 'typeorm';
+import { coalesceWrites } from '../coalesceWrites';
 import { ProblemError } from '../http/ProblemError';
 import type { Actor, UserActor } from './Actor';
 import { openRestrictedDataSource } from './dataSource';
@@ -107,12 +108,14 @@ export class Database {
       const transaction = new Transaction(client, manager);
       let result: Result;
       try {
-        await client.query(beginStatement);
+        coalesceWrites(client.connection.stream);
+        transaction.pipelineQuery(client.query(beginStatement));
         result = await work(transaction);
         for (const hook of transaction.beforeCommitHooks) {
           await hook();
         }
         const { command } = await client.query('COMMIT');
+        await transaction.waitForPipelinedQueries();
         if (command !== 'COMMIT') {
           throw new Error(
             'The transaction was rolled back: `work` caught a query error',
@@ -121,6 +124,8 @@ export class Database {
       } catch (error) {
         // A failing ROLLBACK means that the connection is lost.
         await client.query('ROLLBACK').catch(throwUnavailable);
+        // A pipelined query's error is the cause of any later one.
+        await transaction.waitForPipelinedQueries();
         throw error;
       }
       transaction.afterCommitHooks.forEach(hook => hook());

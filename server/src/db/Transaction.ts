@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import { camelCase, memoize, noop, zipObject } from 'es-toolkit';
 import type { PoolClient, QueryConfig } from 'pg';
 import type { EntityManager } from 'typeorm';
+import { coalesceWrites } from '../coalesceWrites';
 
 const toPropertyName = memoize((columnName: string) => camelCase(columnName));
 
@@ -23,10 +24,13 @@ export class Connection {
   }
 
   private async execute<Row>(config: QueryConfig): Promise<Row[]> {
-    const { rows } = await this.client.query<Record<string, unknown>>(config);
-    return rows.map(
-      row => mapKeys(row, (_value, key) => toPropertyName(key)) as Row,
-    );
+    coalesceWrites(this.client.connection.stream);
+    const { fields, rows } = await this.client.query<unknown[]>({
+      rowMode: 'array',
+      ...config,
+    });
+    const keys = fields.map(field => toPropertyName(field.name));
+    return rows.map(values => zipObject(keys, values) as Row);
   }
 }
 
@@ -35,6 +39,7 @@ export class Transaction extends Connection {
   readonly beforeCommitHooks: (() => Promise<void>)[] = [];
   /** Run only if the commit succeeded. Must not throw. */
   readonly afterCommitHooks: (() => void)[] = [];
+  private readonly pipelinedQueries: Promise<unknown>[] = [];
 
   constructor(
     client: PoolClient,
@@ -42,5 +47,17 @@ export class Transaction extends Connection {
     readonly manager: Omit<EntityManager, 'save' | 'remove' | 'transaction'>,
   ) {
     super(client);
+  }
+
+  /** Lets `query` share a round trip with the next one. Its error fails the transaction. */
+  pipelineQuery(query: Promise<unknown>): void {
+    query.catch(noop);
+    this.pipelinedQueries.push(query);
+  }
+
+  async waitForPipelinedQueries(): Promise<void> {
+    for (const query of this.pipelinedQueries) {
+      await query;
+    }
   }
 }

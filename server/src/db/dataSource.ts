@@ -60,6 +60,8 @@ export async function openRestrictedDataSource(
       options: '-c role=pg_database_owner -c jit=off -c timezone=UTC',
       types: createTypeParsers(),
       keepAlive: true,
+      // Sends a query without waiting for the result of the previous one.
+      pipeline: true,
     },
   });
   await dataSource.initialize().catch((error: unknown) => {

@@ -142,6 +142,7 @@ export class Jobs1799400000004 extends ForwardMigration {
     CREATE INDEX ON jobs (customer_id, date);
     CREATE INDEX ON jobs (customer_id, status, date);
     CREATE INDEX ON jobs (site_id, date);
+    CREATE INDEX ON jobs (company_id, date) WHERE status IN ('scheduled', 'in_progress');
     CREATE INDEX ON jobs (company_id, customer_id, date) WHERE status = 'completed' AND NOT invoiced;
     CREATE INDEX ON jobs (company_id, date) WHERE time_flags <> '{}' AND time_note IS NULL;
     ${createPolicies('jobs', { select: `${IS_OWN_CUSTOMER} OR ${createWriteCondition('id')}`, insert: IS_ADMIN, update: createWriteCondition('id') })}

@@ -110,11 +110,14 @@ export class EventRecorder {
     }
     const rowsByCompany = groupBy(rows, row => row.companyId);
     for (const [companyId, companyRows] of Object.entries(rowsByCompany)) {
-      await transaction.queryPrepared(INSERT_EVENTS, [
-        companyId,
-        companyRows.length,
-        JSON.stringify(companyRows),
-      ]);
+      // COMMIT follows without a round trip, which shortens the counter's lock.
+      transaction.pipelineQuery(
+        transaction.queryPrepared(INSERT_EVENTS, [
+          companyId,
+          companyRows.length,
+          JSON.stringify(companyRows),
+        ]),
+      );
       transaction.afterCommitHooks.push(() =>
         this.commitListeners.forEach(listener => listener(companyId)),
       );

@@ -1,4 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
+
+/** Enlarges the batches under load. An item added to an idle queue does not wait. */
+const BATCH_INTERVAL_MS = 5;
 
 /** Processes one batch at a time. Items added meanwhile form the next batch, once each. */
 export class CoalescingQueue<Item> {
@@ -20,11 +23,10 @@ export class CoalescingQueue<Item> {
   private async drainItems(): Promise<void> {
     this.isDraining = true;
     while (this.items.size > 0) {
-      // Lets the remaining I/O callbacks of this turn add their items.
-      await setImmediate();
       const batch = [...this.items];
       this.items.clear();
       await this.processBatch(batch);
+      await setTimeout(BATCH_INTERVAL_MS);
     }
     this.isDraining = false;
   }

@@ -1,5 +1,6 @@
 import type { Writable } from 'node:stream';
 import type { WebSocket } from 'ws';
+import { coalesceWrites } from '../../../coalesceWrites';
 import type { UserActor } from '../../../db/Actor';
 
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -25,11 +26,7 @@ export class Subscriber {
       this.socket.terminate();
       return;
     }
-    // The frames of one event loop turn leave in one system call.
-    if (this.tcpStream.writableCorked === 0) {
-      this.tcpStream.cork();
-      process.nextTick(() => this.tcpStream.uncork());
-    }
+    coalesceWrites(this.tcpStream);
     this.socket.send(frame, { binary: false });
   }
 

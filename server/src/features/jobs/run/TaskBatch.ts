@@ -16,7 +16,7 @@ import type { TaskState, TaskUpdate } from './taskStatements';
 /** Applies a request's changes to `state` in memory, and collects what to write. */
 export class TaskBatch {
   readonly tasksById: Map<string, TaskEntry>;
-  readonly updatesById: Record<string, TaskUpdate> = {};
+  readonly updatesById = new Map<string, TaskUpdate>();
   readonly acceptedWriteIds: string[] = [];
   readonly refused: ChangeTasksResult['refused'] = [];
   readonly events: EventPayload[] = [];
@@ -72,7 +72,7 @@ export class TaskBatch {
       );
     }
     this.tasksById.set(task.id, task);
-    this.updatesById[task.id] = task.done ? { ...task, accuracy } : task;
+    this.updatesById.set(task.id, task.done ? { accuracy, ...task } : task);
     this.events.push(
       createTaskEvent(job, task, area, {
         actorName: user.name,

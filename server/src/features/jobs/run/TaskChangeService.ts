@@ -46,12 +46,14 @@ export class TaskChangeService {
         batch.addChange(stamp, { ...context, location });
       }
       if (batch.acceptedWriteIds.length > 0) {
-        await saveTaskState(
-          transaction,
-          actor,
-          state,
-          batch.updatesById,
-          batch.acceptedWriteIds,
+        transaction.pipelineQuery(
+          saveTaskState(
+            transaction,
+            actor,
+            state,
+            [...batch.updatesById.values()],
+            batch.acceptedWriteIds,
+          ),
         );
       }
       for (const event of batch.events) {

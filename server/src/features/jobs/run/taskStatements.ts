@@ -7,7 +7,7 @@ import type { JobEntity } from '../entities';
 import type { AreaProgress } from '../jobEvents';
 import { createUnassignedError } from '../jobGuards';
 
-// Ticks are the hot path: one prepared statement reads and one writes. An array
+// Ticks are the hot path: one round trip reads and one writes. An array
 // parameter is wrapped in a subquery to hide its length from the planner, which
 // would otherwise plan each call anew.
 
@@ -31,13 +31,18 @@ export type JobProgress = Pick<
   | 'timeFlags'
 >;
 
-/** A job with only the tasks, areas and write ids that a request names. */
-export interface TaskState extends JobProgress {
+interface LockedJob extends JobProgress {
   site: SitePosition;
+}
+
+interface TaskDetails {
   tasks: TaskEntry[];
   progressByArea: Record<string, AreaProgress>;
   appliedWriteIds: string[];
 }
+
+/** A job with only the tasks, areas and write ids that a request names. */
+export type TaskState = LockedJob & TaskDetails;
 
 export interface TaskUpdate extends TaskEntry {
   /** Of a new tick's fix. Omitted where the stored tick stays. */
@@ -48,31 +53,30 @@ function formatInstant(column: string): string {
   return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const LOCK_TASK_STATE = `
-  WITH job AS (
-    SELECT id, company_id, customer_id, site_id, site_name, date, status, revision, task_count, done_count,
-      started_at, start_received_at, last_entry_at, finished_at, finished_by, time_flags,
-      set_config('actor.job_id', id::text, true)
-    FROM jobs WHERE id = $1 FOR NO KEY UPDATE
-  ), task AS (
+const LOCK_JOB = `
+  SELECT id, company_id, customer_id, site_id, site_name, date, status, revision, task_count, done_count,
+    started_at, start_received_at, last_entry_at, finished_at, finished_by, time_flags,
+    (SELECT json_build_object('lat', lat, 'lng', lng, 'address', address) FROM sites WHERE id = site_id) AS site,
+    set_config('actor.job_id', id::text, true)
+  FROM jobs WHERE id = $1 FOR NO KEY UPDATE`;
+
+// A statement of its own, so that its snapshot includes the previous lock holder's changes.
+const SELECT_TASKS = `
+  WITH task AS (
     SELECT id, job_id AS "jobId", area_id AS "areaId", area_name AS "areaName", area_type AS "areaType", label,
       done, ${formatInstant('done_at')} AS "doneAt", done_by AS "doneBy", done_by_name AS "doneByName",
       ${formatInstant('received_at')} AS "receivedAt", lat, lng, address, site_proximity AS "siteProximity",
       not_done_reason AS "notDoneReason", after_sign_off AS "afterSignOff", ${formatInstant('undone_at')} AS "undoneAt"
     FROM task_entries WHERE id = ANY((SELECT $2::uuid[])::uuid[])
   )
-  SELECT job.*,
-    revision IS DISTINCT FROM (SELECT revision FROM jobs WHERE id = $1) AS is_stale,
-    actor_is_assigned(id) AS is_assigned,
-    (SELECT json_build_object('lat', lat, 'lng', lng, 'address', address) FROM sites WHERE id = site_id) AS site,
+  SELECT actor_is_assigned($1) AS is_assigned,
     (SELECT coalesce(json_agg(task), '[]') FROM task WHERE "jobId" = $1) AS tasks,
     (SELECT coalesce(json_object_agg(area_id, area), '{}') FROM (
       SELECT area_id, count(*) AS "areaTaskCount", count(*) FILTER (WHERE done <> after_sign_off) AS "areaDoneCount"
       FROM task_entries WHERE job_id = $1 AND area_id = ANY(ARRAY(SELECT "areaId" FROM task)) GROUP BY area_id
     ) area) AS progress_by_area,
-    (SELECT coalesce(json_agg(key), '[]') FROM applied_writes
-     WHERE user_id = $4 AND key = ANY((SELECT $3::text[])::text[])) AS applied_write_ids
-  FROM job`;
+    (SELECT coalesce(json_agg(write_id), '[]') FROM unnest((SELECT $3::text[])) write_id
+     WHERE (SELECT true FROM applied_writes WHERE user_id = $4 AND key = write_id)) AS applied_write_ids`;
 
 const SAVE_TASK_STATE = `
   WITH writes AS (
@@ -84,7 +88,7 @@ const SAVE_TASK_STATE = `
       SELECT done, "doneAt", "doneBy", "doneByName", "receivedAt", lat, lng,
         CASE "receivedAt" WHEN received_at THEN task_entries.accuracy ELSE accuracy END, address,
         "siteProximity", "notDoneReason", "afterSignOff", "undoneAt"
-      FROM jsonb_to_record($5::jsonb -> id::text) AS task (
+      FROM jsonb_to_record($5::jsonb -> (array_position($4, id) - 1)) AS task (
         done boolean, "doneAt" timestamptz, "doneBy" uuid, "doneByName" text, "receivedAt" timestamptz,
         lat float8, lng float8, accuracy float8, address text, "siteProximity" text, "notDoneReason" text,
         "afterSignOff" boolean, "undoneAt" timestamptz
@@ -99,20 +103,19 @@ export async function lockTaskState(
   jobId: string,
   changes: readonly TaskChange[],
 ): Promise<TaskState> {
-  const [row] = await transaction.queryPrepared<
-    TaskState & { isStale: boolean; isAssigned: boolean }
-  >(LOCK_TASK_STATE, [
-    jobId,
-    changes.map(change => change.id),
-    changes.map(change => change.writeId),
-    actor.userId,
+  const [[job], [details]] = await Promise.all([
+    transaction.queryPrepared<LockedJob>(LOCK_JOB, [jobId]),
+    transaction.queryPrepared<TaskDetails & { isAssigned: boolean }>(
+      SELECT_TASKS,
+      [
+        jobId,
+        changes.map(change => change.id),
+        changes.map(change => change.writeId),
+        actor.userId,
+      ],
+    ),
   ]);
-  const state = requireFound(row);
-  if (state.isStale) {
-    // The statement waited for the lock, and its snapshot misses the previous
-    // holder's changes. The second read holds the lock from the start.
-    return lockTaskState(transaction, actor, jobId, changes);
-  }
+  const state = { ...requireFound(job), ...requireFound(details) };
   if (!state.isAssigned) {
     throw createUnassignedError(actor);
   }
@@ -123,15 +126,15 @@ export async function saveTaskState(
   transaction: Transaction,
   actor: UserActor,
   job: JobProgress,
-  updatesById: Record<string, TaskUpdate>,
+  updates: readonly TaskUpdate[],
   writeIds: readonly string[],
 ): Promise<void> {
   await transaction.queryPrepared(SAVE_TASK_STATE, [
     actor.companyId,
     actor.userId,
     writeIds,
-    Object.keys(updatesById),
-    JSON.stringify(updatesById),
+    updates.map(update => update.id),
+    JSON.stringify(updates),
     job.id,
     job.revision,
     job.doneCount,
