@@ -96,6 +96,20 @@ test('a signature stays inside the pad when the window narrows', async ({
   }).toPass({ timeout: 20_000 });
 });
 
+test('a typed skip reason survives a tap outside its dialog', async ({
+  company,
+  openApp,
+}) => {
+  const { page } = await openSignature(company, openApp);
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByLabel('Or write a reason').fill('Reception closed early');
+  await page.mouse.click(5, 5);
+
+  await expect(page.getByLabel('Or write a reason')).toHaveValue(
+    'Reception closed early',
+  );
+});
+
 test('Skip completes the job with the tapped reason', async ({
   company,
   openApp,
@@ -104,12 +118,10 @@ test('Skip completes the job with the tapped reason', async ({
   await page.getByRole('button', { name: 'Skip' }).click();
   await pressButton(page, 'Nobody on site');
 
-  await expect
-    .poll(readJob)
-    .toMatchObject({
-      status: 'completed',
-      signatureSkipReason: 'Nobody on site',
-    });
+  await expect.poll(readJob).toMatchObject({
+    status: 'completed',
+    signatureSkipReason: 'Nobody on site',
+  });
 });
 
 test('a job that is reassigned during signing keeps the work as a sync problem', async ({

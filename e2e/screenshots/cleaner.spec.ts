@@ -39,6 +39,8 @@ test('cleaner: a job from Today to the signature', async ({
   await captureScreen(page, 'cleaner/irregularity');
   await pressButton(page, 'Send');
 
+  await page.getByRole('button', { name: 'Tick all: Open office' }).hover();
+  await captureScreen(page, 'cleaner/job-run-end', { viewports: ['phone'] });
   await pressButton(page, 'Tick all: Open office');
   await pressButton(page, 'Finish');
   await captureScreen(page, 'cleaner/finish', { viewports: ['phone'] });

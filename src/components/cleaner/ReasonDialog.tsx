@@ -2,13 +2,15 @@ import { reasonSchema } from '@spruceline/contract';
 import { useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as z from 'zod';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { bindTextField } from '../form/bindField';
 import { useValidator } from '../form/useValidator';
 import { Column } from '../layout/Column';
 import { BarRow } from '../ui/BarRow';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 
@@ -30,18 +32,20 @@ interface Props {
 export function ReasonDialog({
   presets,
   initialReason,
+  confirmLabel,
   onSubmit,
+  onClose,
   children,
   ...dialogProps
 }: Props): ReactNode {
-  const { t } = useTranslation('cleaner');
+  const { t } = useTranslation(['cleaner', 'common']);
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function submitReason(reason: string): void {
     try {
       onSubmit(reason);
-      dialogProps.onClose();
+      onClose();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
@@ -54,7 +58,22 @@ export function ReasonDialog({
   });
 
   return (
-    <ConfirmDialog {...dialogProps} onConfirm={form.submitForm}>
+    <Dialog
+      {...dialogProps}
+      // A tap outside is meant to hide the keyboard, so only Cancel drops typed text.
+      onClose={form.dirty ? Keyboard.dismiss : onClose}
+      actions={
+        <>
+          <Button
+            compact
+            variant="outline"
+            label={t('common:actions.cancel')}
+            onPress={onClose}
+          />
+          <Button compact label={confirmLabel} onPress={form.submitForm} />
+        </>
+      }
+    >
       {errorMessage !== null && (
         <Notice variant="error" message={errorMessage} />
       )}
@@ -75,6 +94,6 @@ export function ReasonDialog({
         {...bindTextField(form, 'reason')}
       />
       {children}
-    </ConfirmDialog>
+    </Dialog>
   );
 }

@@ -1,4 +1,5 @@
-// Provides crypto.getRandomValues, which Hermes lacks.
+// Hermes lacks Intl.PluralRules and crypto.getRandomValues.
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import Geolocation from '@react-native-community/geolocation';

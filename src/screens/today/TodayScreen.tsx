@@ -41,9 +41,28 @@ export function TodayScreen({
     });
   }
 
+  const todayCards =
+    todayJobs.length === 0 ? (
+      <EmptyState
+        icon="mug-hot"
+        title={t('today.emptyTitle')}
+        message={t('today.emptyMessage')}
+      />
+    ) : (
+      todayJobs.map(job => (
+        <TodayJobCard
+          key={job.id}
+          job={job}
+          syncState={job.syncState}
+          onPress={() => openJob(job)}
+        />
+      ))
+    );
+
   return (
     <FreezeOnBlur>
       <Screen
+        narrow={schedule.hasData && upcomingDays.length === 0}
         title={t('common:tabs.Today')}
         subtitle={joinParts(
           formatDate(today, 'long'),
@@ -65,34 +84,21 @@ export function TodayScreen({
           isEmpty={!schedule.hasData}
           skeleton={<Skeleton count={3} height={120} />}
         >
-          <TwoColumns
-            left={
-              todayJobs.length === 0 ? (
-                <EmptyState
-                  icon="mug-hot"
-                  title={t('today.emptyTitle')}
-                  message={t('today.emptyMessage')}
+          {upcomingDays.length === 0 ? (
+            todayCards
+          ) : (
+            <TwoColumns
+              left={todayCards}
+              right={upcomingDays.map(([date, jobs]) => (
+                <UpcomingDayCard
+                  key={date}
+                  date={date}
+                  jobs={jobs}
+                  onOpenJob={openJob}
                 />
-              ) : (
-                todayJobs.map(job => (
-                  <TodayJobCard
-                    key={job.id}
-                    job={job}
-                    syncState={job.syncState}
-                    onPress={() => openJob(job)}
-                  />
-                ))
-              )
-            }
-            right={upcomingDays.map(([date, jobs]) => (
-              <UpcomingDayCard
-                key={date}
-                date={date}
-                jobs={jobs}
-                onOpenJob={openJob}
-              />
-            ))}
-          />
+              ))}
+            />
+          )}
         </QueryState>
       </Screen>
     </FreezeOnBlur>
