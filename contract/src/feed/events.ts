@@ -45,7 +45,6 @@ const irregularityEventSchema = jobEventHeaderSchema.extend({
   type: z.enum(['irregularity_created', 'irregularity_resolved']),
   irregularity: irregularitySchema,
 });
-export type IrregularityEvent = z.infer<typeof irregularityEventSchema>;
 
 export const feedEventSchema = z.discriminatedUnion('type', [
   taskEventSchema,

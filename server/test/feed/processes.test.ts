@@ -1,5 +1,6 @@
 import { SOCKET_CLOSE_CODES } from '@spruceline/contract';
 import { expect, onTestFinished, test } from 'vitest';
+import { FeedConnection } from '../../src/features/feed/socket/FeedConnection';
 import { createApiClient } from '../support/apiClient';
 import { createTestCompany } from '../support/companyFixture';
 import { startDatabaseProxy } from '../support/databaseProxy';
@@ -57,6 +58,29 @@ test('sockets on two processes receive the writes to both, once and in order', a
     );
   }
 });
+
+test.each([
+  ['a tick', tickTask],
+  ['a sign-out', user => user.post('/auth/logout')],
+])(
+  '%s on another process notifies this one, so it need not wait for its poll',
+  async (_name, sendRequest) => {
+    const { url } = await startOtherProcess();
+    const company = await createTestCompany(server);
+    const job = await createStartedJob(company);
+    await joinFeed(server.url, company.admin);
+    const notifiedCompanyIds: string[] = [];
+    server.app
+      .get(FeedConnection)
+      .on('change', id => notifiedCompanyIds.push(id));
+
+    await requireSuccess(
+      sendRequest(createApiClient(url, company.cleanerA.accessToken), job),
+    );
+
+    await expect.poll(() => notifiedCompanyIds).toEqual([company.id]);
+  },
+);
 
 test.each([
   ['SIGTERM', SOCKET_CLOSE_CODES.serverRestart],

@@ -1,5 +1,8 @@
 import { addDays } from '@spruceline/contract';
-import { expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { PdfRenderer } from '../../src/features/proofs/PdfRenderer';
+import { readJobProof } from '../../src/features/proofs/proofReads';
 import { changeAllTasks, createTaskPlan } from '../feed/largeJob';
 import { createTestCompany, type TestUser } from '../support/companyFixture';
 import {
@@ -218,4 +221,19 @@ test.each([
   const job = await createCompletedJob(company);
 
   expect((await user.get(`/jobs/${job.id}/report.pdf`)).status).toBe(404);
+});
+
+test('is refused with 429 while the render queue is full', async () => {
+  const renderer = new PdfRenderer({
+    workerDirectory: inject('buildDirectory'),
+  });
+  onTestFinished(() => renderer.onApplicationShutdown());
+  const job = await planJob(company);
+  const proof = await server.database.readAs(admin.actor, transaction =>
+    readJobProof(transaction, job.id, 'en'),
+  );
+
+  const renders = Promise.all(range(60).map(() => renderer.renderFile(proof)));
+
+  await expect(renders).rejects.toMatchObject({ problem: { status: 429 } });
 });

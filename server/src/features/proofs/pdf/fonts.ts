@@ -14,7 +14,7 @@ const PACKAGE_BY_FAMILY = {
 
 export const FONT_FAMILIES = Object.keys(PACKAGE_BY_FAMILY);
 
-const MAX_UNBROKEN_LENGTH = 24;
+const MAX_UNBROKEN_LENGTH = 32;
 const MISSING_GLYPH_MARK = '□';
 const NON_ASCII_CHARACTER = /[^ -~]/gu;
 
@@ -33,12 +33,11 @@ for (const [family, packageName] of Object.entries(PACKAGE_BY_FAMILY)) {
   await Font.load({ fontFamily: family });
 }
 
-// The default hyphenates by English rules. Only a word that may exceed its line is split.
+// The default hyphenates by English rules. Only Chinese and overlong words are split.
 Font.registerHyphenationCallback(word =>
-  (word.length > MAX_UNBROKEN_LENGTH ? [...word] : [word]).map(string => ({
-    string,
-    hyphen: null,
-  })),
+  word.length > MAX_UNBROKEN_LENGTH || /\p{Script=Han}/u.test(word)
+    ? [...word]
+    : [word],
 );
 
 function toPrintableCharacter(character: string): string {
