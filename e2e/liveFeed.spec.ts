@@ -275,6 +275,55 @@ test('rows that arrive while the reader has scrolled down wait behind "3 new"', 
   await expect(page).toHaveTitle('Live · Spruceline');
 });
 
+test('the feed keeps its place while a report is open', async ({
+  company,
+  openLive,
+}) => {
+  const job = await createStartedJob(company, {
+    tasks: createTasks(company, 80),
+  });
+  await tickTasks(company, job, range(70));
+  const page = await openLive();
+  await page.getByTestId('feed').evaluate(list => (list.scrollTop = 2500));
+  const row = getRows(page, 'Desk 26 ');
+  await expect(row).toBeInViewport();
+  const initialBox = await row.boundingBox();
+  await row.click();
+  await tickTasks(company, job, [70]);
+  await expect(
+    page.getByRole('main').getByText('71 of 80 tasks'),
+  ).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('button', { name: '1 new' })).toBeVisible();
+  await expect.poll(() => row.boundingBox()).toEqual(initialBox);
+});
+
+test('rows that arrive while another tab of the app is open are in place on return', async ({
+  company,
+  openLive,
+}) => {
+  const job = await createStartedJob(company, {
+    tasks: createTasks(company, 300),
+  });
+  const page = await openLive();
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('tab', { name: 'Pending' }).click();
+  await tickTasks(company, job, range(200));
+  await expect(page.getByRole('button', { name: '200 of 300' })).toBeVisible();
+  expect(await page.getByTestId('feed').locator('button').count()).toBeLessThan(
+    60,
+  );
+
+  await page.getByRole('tab', { name: 'Live' }).click();
+
+  await expect
+    .poll(async () => (await readTitles(page)).slice(0, 9))
+    .toEqual(range(199, 190, -1).map(index => `Desk ${index}`));
+  await expect(getRows(page, 'Desk 199')).toBeInViewport();
+});
+
 test('a hidden tab counts new rows in its title, and marks where they end', async ({
   company,
   openLive,

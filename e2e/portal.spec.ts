@@ -106,6 +106,35 @@ test('a link opens its page after signing in', async ({ company, openApp }) => {
   ).toBeVisible();
 });
 
+test('a filter works by keyboard, and gets the focus back', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.customerX.user, { viewport: 'desktop' });
+  await page.getByRole('button', { name: 'Show: Everything' }).press('Enter');
+  await expect(page.getByRole('radio', { name: 'Everything' })).toBeFocused();
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+
+  await expect(page.getByRole('button', { name: 'Show: Tasks' })).toBeFocused();
+});
+
+test("signing out leaves the last user's page behind", async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.customerX.user, { path: 'account' });
+
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
 test('malformed filters in a URL are ignored', async ({ company, openApp }) => {
   await createCompletedJob(company);
 

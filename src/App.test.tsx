@@ -1,6 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMemoryDevice } from '../test/support/createMemoryDevice';
+import { createTestSession } from '../test/support/createTestSession';
 import { renderApp } from '../test/support/renderApp';
+
+test.each([
+  ['admin', 'Home'],
+  ['cleaner', 'Today'],
+  ['customer', 'Live'],
+] as const)(
+  'opens the %s role on its %s tab for an unknown URL',
+  async (role, tabName) => {
+    await renderApp({ session: createTestSession(role), path: 'unknown' });
+
+    expect(await screen.findByRole('tab', { name: tabName })).toBeSelected();
+  },
+);
 
 test('keeps the chosen theme across a restart', async () => {
   const { device } = await renderApp();

@@ -1,3 +1,4 @@
+import './preloadFirstScreen';
 import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
 import { mountApp } from './mountApp';
 

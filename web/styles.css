@@ -28,6 +28,24 @@ body {
   outline: 2px solid #1f7cf0;
 }
 
+/*
+ * The navigator removes a covered screen from the layout. Its lists would then
+ * measure every row as 0 high, render all of them and lose the scroll position.
+ */
+@media screen {
+  div[aria-hidden='true']:has(main) {
+    display: flex !important;
+    visibility: hidden;
+    content-visibility: hidden;
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition-duration: 0s !important;
+  }
+}
+
 @media print {
   /* The screen scrolls inside fixed frames. On paper it flows over pages. */
   html,
@@ -46,6 +64,12 @@ body {
 
   #root * {
     color: #000 !important;
+    background-color: transparent !important;
+    border-color: #ccc !important;
+  }
+
+  [role='group'] {
+    break-inside: avoid;
   }
 
   #root header,

@@ -15,6 +15,17 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+const SHARED_MODULE_PATH =
+  /@react-navigation|src.(components.(ui|layout)|hooks|navigation|data.(core|account|report)|screens.shared)/;
+
+// Left alone, the parts that several roles share become a dozen small requests.
+const codeSplitting = {
+  groups: [
+    { name: 'start', tags: ['$initial' as const], priority: 1 },
+    { name: 'kit', test: SHARED_MODULE_PATH, minShareCount: 2 },
+  ],
+};
+
 /** What Vite needs to run the app in a browser, whichever entry it builds. */
 export function createBaseConfig(mode: string): UserConfig {
   const define = {
@@ -36,8 +47,13 @@ export function createBaseConfig(mode: string): UserConfig {
     build: {
       // The content security policy allows no inlined fonts.
       assetsInlineLimit: 0,
-      modulePreload: { polyfill: false },
-      rolldownOptions: { moduleTypes },
+      modulePreload: {
+        polyfill: false,
+        // Without a preload link, a lone chunk is requested only after the running script ends.
+        resolveDependencies: (fileName, dependencies) =>
+          dependencies.length > 0 ? dependencies : [fileName],
+      },
+      rolldownOptions: { moduleTypes, output: { codeSplitting } },
     },
   };
 }

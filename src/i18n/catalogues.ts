@@ -74,6 +74,8 @@ export const CATALOGUES = {
 
 export type Namespace = keyof typeof CATALOGUES;
 
+export const BASE_NAMESPACES: Namespace[] = ['common', 'problems'];
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';

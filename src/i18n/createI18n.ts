@@ -1,6 +1,6 @@
 import type { Language } from '@spruceline/contract';
 import { createInstance, type BackendModule, type i18n } from 'i18next';
-import { CATALOGUES, type Namespace } from './catalogues';
+import { BASE_NAMESPACES, CATALOGUES, type Namespace } from './catalogues';
 
 const catalogueBackend: BackendModule = {
   type: 'backend',
@@ -20,7 +20,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     // Every catalogue is complete, so a fallback would only add a download.
     fallbackLng: false,
-    ns: ['common', 'problems'],
+    ns: [...BASE_NAMESPACES],
     defaultNS: 'common',
     initAsync: false,
     // React renders the result as text.

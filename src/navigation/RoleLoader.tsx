@@ -1,50 +1,17 @@
 import type { Role } from '@spruceline/contract';
-import { once } from 'es-toolkit';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Namespace } from '../i18n/catalogues';
+import { loadRole, ROLE_NAMESPACES, SHARED_NAMESPACES } from './chunks';
 import { prefetchScreens } from './lazyScreen';
-import type { RoleDefinition } from './RoleDefinition';
-import { RoleNavigator } from './RoleNavigator';
 
 /** Late enough not to compete with the first screen's data. */
 const PREFETCH_DELAY_MS = 3000;
 
-/** The strings of the screens that every role can open. */
-const SHARED_NAMESPACES: Namespace[] = ['report', 'account', 'auth'];
-
-const ROLES: Record<
-  Role,
-  { load: () => Promise<RoleDefinition>; namespaces: Namespace[] }
-> = {
-  customer: {
-    load: once(async () => (await import('./roles/customer')).CUSTOMER_ROLE),
-    namespaces: ['portal'],
-  },
-  cleaner: {
-    load: once(async () => (await import('./roles/cleaner')).CLEANER_ROLE),
-    namespaces: ['cleaner', 'sync', ...SHARED_NAMESPACES],
-  },
-  admin: {
-    load: once(async () => (await import('./roles/admin')).ADMIN_ROLE),
-    namespaces: [
-      'office',
-      'records',
-      'planning',
-      'reports',
-      'workers',
-      'cleaner',
-      'sync',
-      ...SHARED_NAMESPACES,
-    ],
-  },
-};
-
-/** Downloads the code and the strings of `role` in parallel, and none of another role. */
 export function RoleLoader({ role }: { role: Role }): ReactNode {
-  const { load, namespaces } = ROLES[role];
-  const definition = load();
-  const { i18n } = useTranslation(namespaces);
+  // Started before useTranslation suspends, so that code and strings load in parallel.
+  const rolePromise = loadRole(role);
+  const { i18n } = useTranslation(ROLE_NAMESPACES[role]);
+  const [{ RoleNavigator }, definition] = use(rolePromise);
 
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -54,5 +21,5 @@ export function RoleLoader({ role }: { role: Role }): ReactNode {
     return () => clearTimeout(timer);
   }, [i18n]);
 
-  return <RoleNavigator definition={use(definition)} />;
+  return <RoleNavigator definition={definition} />;
 }

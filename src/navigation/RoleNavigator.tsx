@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { LoadBoundary } from '../components/layout/LoadBoundary';
 import { PlacementContext } from '../components/layout/PlacementContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { StackParams } from '../types/routes/params';
 import { NavigationRoot } from './NavigationRoot';
 import { PhoneHeader } from './PhoneHeader';
@@ -35,6 +36,7 @@ export function RoleNavigator({
   definition: RoleDefinition;
 }): ReactNode {
   const { tabs, screens, Companion } = definition;
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const paths = useMemo(
     () => ({
       initialRouteName: 'Tabs' as const,
@@ -46,7 +48,7 @@ export function RoleNavigator({
   return (
     <NavigationRoot<StackParams> paths={paths}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation }}
         screenLayout={renderInBoundary}
         layout={({ state, children }) => (
           <>

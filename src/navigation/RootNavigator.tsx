@@ -1,11 +1,14 @@
 import type { Role } from '@spruceline/contract';
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { useAccount } from '../data/account/useAccount';
 import { FormatProvider } from '../i18n/FormatProvider';
-import { GateNavigator } from './GateNavigator';
+import { LiveDataLoader } from '../screens/portal/LiveDataLoader';
 import { lazyScreen } from './lazyScreen';
 import { RoleLoader } from './RoleLoader';
 
+const GateNavigator = lazyScreen(
+  async () => (await import('./GateNavigator')).GateNavigator,
+);
 const SignedOutGate = lazyScreen(
   async () => (await import('./SignedOutGate')).SignedOutGate,
 );
@@ -22,7 +25,14 @@ function SignedInNavigator({
 }): ReactNode {
   const [isPaywallDismissed, setIsPaywallDismissed] = useState(false);
   if (isSubscriptionActive || isPaywallDismissed) {
-    return <RoleLoader role={role} />;
+    return (
+      <>
+        {role === 'customer' && <LiveDataLoader />}
+        <Suspense>
+          <RoleLoader role={role} />
+        </Suspense>
+      </>
+    );
   }
   return (
     <GateNavigator>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { Column } from '../layout/Column';
+import { Grid } from '../layout/Grid';
 import { Avatar } from '../ui/Avatar';
 import { BarRow } from '../ui/BarRow';
 import { Button } from '../ui/Button';
@@ -13,6 +14,7 @@ import { AREA_ICONS } from '../ui/domainIcons';
 import { Icon } from '../ui/Icon';
 import { RowFrame } from '../ui/RowFrame';
 import { Text } from '../ui/Text';
+import { useColumnCount } from './useColumnCount';
 
 interface Props {
   site: SiteOverview;
@@ -27,16 +29,28 @@ export function SiteOverviewCard({
 }: Props): ReactNode {
   const { t } = useTranslation('portal');
   const format = useFormat();
+  const columnCount = useColumnCount();
   const { nextVisit, runningJobId } = site;
+  const proofButton = (
+    <Button
+      compact
+      variant="outline"
+      icon="download"
+      label={t('proof.open')}
+      aria-label={t('proof.openForSite', { site: site.name })}
+      onPress={onOpenProof}
+    />
+  );
   return (
-    <Card aria-label={site.name} style={styles.grow}>
+    <Card aria-label={site.name}>
       <CardHeader
         leading={<Avatar icon="building" />}
         title={site.name}
         caption={site.address}
         headingLevel={2}
+        trailing={columnCount > 1 && proofButton}
       />
-      <Column gap="sm">
+      <Grid columnCount={columnCount}>
         {runningJobId && (
           <BarRow
             title={t('sites.cleaningNow')}
@@ -55,48 +69,42 @@ export function SiteOverviewCard({
           color="inkMuted"
           onPress={nextVisit ? () => onOpenJob(nextVisit.jobId) : undefined}
         />
-      </Column>
-      <Column gap="sm" style={styles.grow}>
+      </Grid>
+      <Column gap="sm">
         {site.areas.length > 0 && (
           <Text variant="caption" headingLevel={3}>
             {t('sites.lastCleaned')}
           </Text>
         )}
-        {site.areas.map(({ id, name, type, lastCleanedAt, lastJobId }) => (
-          <RowFrame
-            key={id}
-            onPress={lastJobId ? () => onOpenJob(lastJobId) : undefined}
-          >
-            <Icon
-              name={AREA_ICONS[type]}
-              size={14}
-              color={lastCleanedAt ? 'accent' : 'inkMuted'}
-            />
-            <Text variant="label" numberOfLines={2} style={styles.areaName}>
-              {name}
-            </Text>
-            <Text variant="caption" align="right" style={styles.time}>
-              {lastCleanedAt
-                ? format.formatDateTime(lastCleanedAt)
-                : t('sites.neverCleaned')}
-            </Text>
-          </RowFrame>
-        ))}
+        <Grid columnCount={columnCount}>
+          {site.areas.map(({ id, name, type, lastCleanedAt, lastJobId }) => (
+            <RowFrame
+              key={id}
+              onPress={lastJobId ? () => onOpenJob(lastJobId) : undefined}
+            >
+              <Icon
+                name={AREA_ICONS[type]}
+                size={14}
+                color={lastCleanedAt ? 'accent' : 'inkMuted'}
+              />
+              <Text variant="label" numberOfLines={2} style={styles.areaName}>
+                {name}
+              </Text>
+              <Text variant="caption" align="right" style={styles.time}>
+                {lastCleanedAt
+                  ? format.formatDateTime(lastCleanedAt)
+                  : t('sites.neverCleaned')}
+              </Text>
+            </RowFrame>
+          ))}
+        </Grid>
       </Column>
-      <Button
-        compact
-        variant="outline"
-        icon="download"
-        label={t('proof.open')}
-        aria-label={t('proof.openForSite', { site: site.name })}
-        onPress={onOpenProof}
-      />
+      {columnCount === 1 && proofButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   areaName: { flex: 1 },
   time: { maxWidth: '38%' },
 });

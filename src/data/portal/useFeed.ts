@@ -1,13 +1,21 @@
 import {
   LIMITS,
+  MINUTE_MS,
   type FeedEvent,
   type FeedEventType,
   type Page,
 } from '@spruceline/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useId } from 'react';
+import {
+  hashKey,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import type { ApiClient } from '../../api/ApiClient';
 import type { ActivityEvent } from '../../types/FeedRow';
-import { updateQueryData } from '../../sync/cache/queryUpdates';
+import { refreshQueries, updateQueryData } from '../../sync/cache/queryUpdates';
 import { useApi } from '../core/useApi';
 import { useFeedEvents } from '../core/useFeedEvents';
 import type { PagedList } from '../core/usePagedQuery';
@@ -47,43 +55,80 @@ export function selectActivity(
     .filter(event => siteId === undefined || event.siteId === siteId);
 }
 
+/** Each view has its own window, since each is cut back by its own scroll position. */
+export type FeedView = 'livePage' | 'feedPage';
+
+async function fetchPage(
+  api: ApiClient,
+  { siteId, kind }: FeedFilter,
+  limit: number,
+  before?: number,
+): Promise<FeedWindow> {
+  const types = TYPES_BY_KIND[kind].join();
+  const page = await api.get<Page<ActivityEvent>>('/feed', {
+    siteId,
+    types,
+    limit,
+    before,
+  });
+  return {
+    events: page.items,
+    hasOlderEvents: page.nextCursor !== null,
+    hasNewerEvents: false,
+  };
+}
+
+function getFeedOptions(
+  api: ApiClient,
+  view: FeedView,
+  filter: FeedFilter,
+): UseQueryOptions<FeedWindow> {
+  return {
+    queryKey: ['portal', 'feed', view, filter],
+    queryFn: () => fetchPage(api, filter, FIRST_PAGE_SIZE),
+    gcTime: MINUTE_MS,
+    meta: { persist: false, followsFeed: true },
+  };
+}
+
+export function usePrefetchFeed(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      void queryClient.prefetchQuery(
+        getFeedOptions(api, 'livePage', { siteId: undefined, kind: 'all' }),
+      ),
+    [api, queryClient],
+  );
+}
+
 /** The stored feed, newest first, kept current by the channel. See `addLiveEvents` for `pausedSeq`. */
 export function useFeed(
+  view: FeedView,
   filter: FeedFilter,
   pausedSeq: number | null = null,
 ): PagedList<ActivityEvent> & { hasNewerEvents: boolean } {
   const api = useApi();
   const queryClient = useQueryClient();
-  // Each view has its own window, since each is cut back by its own scroll position.
-  const queryKey = ['portal', 'feed', useId(), filter];
+  const options = getFeedOptions(api, view, filter);
+  const { queryKey } = options;
 
-  async function fetchPage(
-    limit: number,
-    before?: number,
-  ): Promise<FeedWindow> {
-    const types = TYPES_BY_KIND[filter.kind].join();
-    const page = await api.get<Page<ActivityEvent>>('/feed', {
-      siteId: filter.siteId,
-      types,
-      limit,
-      before,
-    });
-    return {
-      events: page.items,
-      hasOlderEvents: page.nextCursor !== null,
-      hasNewerEvents: false,
-    };
-  }
+  // A window that was requested before this view showed it has missed live events.
+  const queryHash = hashKey(queryKey);
+  const earlierQuery = useMemo(
+    () => queryClient.getQueryCache().get(queryHash),
+    [queryClient, queryHash],
+  );
+  useEffect(
+    () => void refreshQueries(earlierQuery ? [earlierQuery] : []),
+    [earlierQuery],
+  );
 
-  const { data, isLoading, error, refetch } = useQuery({
-    queryKey,
-    queryFn: () => fetchPage(FIRST_PAGE_SIZE),
-    gcTime: 0,
-    meta: { persist: false, followsFeed: true },
-  });
+  const { data, isLoading, error, refetch } = useQuery(options);
   const paging = useMutation({
     mutationFn: async (beforeSeq: number) => {
-      const page = await fetchPage(LIMITS.pageSize, beforeSeq);
+      const page = await fetchPage(api, filter, LIMITS.pageSize, beforeSeq);
       updateQueryData<FeedWindow>(queryClient, queryKey, feed =>
         addOlderEvents(feed, page, beforeSeq),
       );

@@ -28,12 +28,16 @@ function getOverviewOptions(
   };
 }
 
-/** The Live page's data. A tick is applied in place; any other event refetches. */
-export function useLiveOverview(
-  siteId: string | undefined,
-): UseQueryResult<LiveOverview> {
+/** Keeps every cached overview current: a tick is applied in place, any other event refetches. */
+export function useOverviewUpdates(): void {
+  const api = useApi();
   const queryClient = useQueryClient();
   const { today, zoneOffsets } = useFormat();
+
+  useEffect(
+    () => void queryClient.prefetchQuery(getOverviewOptions(api)),
+    [api, queryClient],
+  );
 
   // No event marks midnight, or the hour at which a visit counts as missed.
   const period = `${today}/${getEarliestOpenDate(useNow(), zoneOffsets)}`;
@@ -58,7 +62,11 @@ export function useLiveOverview(
       }
     }
   });
+}
 
+export function useLiveOverview(
+  siteId: string | undefined,
+): UseQueryResult<LiveOverview> {
   return useQuery({
     ...getOverviewOptions(useApi(), siteId),
     placeholderData: previousOverview => previousOverview,

@@ -10,7 +10,11 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useStructuralSharing } from '../../data/core/useStructuralSharing';
-import { useFeed, type FeedFilter } from '../../data/portal/useFeed';
+import {
+  useFeed,
+  type FeedFilter,
+  type FeedView,
+} from '../../data/portal/useFeed';
 import { useSeenSeq } from '../../data/portal/useSeenSeq';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import type { FeedRow } from '../../types/FeedRow';
@@ -22,6 +26,7 @@ import { useOpenJob } from './useOpenJob';
 const MAX_FOLLOW_OFFSET = 16;
 
 interface Props {
+  view: FeedView;
   /** Must not change while the list is mounted: key the list by it. */
   filter: FeedFilter;
   showsSite: boolean;
@@ -31,6 +36,7 @@ interface Props {
 }
 
 export function FeedList({
+  view,
   filter,
   showsSite,
   pageTitle,
@@ -42,7 +48,7 @@ export function FeedList({
 
   // While the reader is scrolled down, later events wait so that no row moves.
   const [pausedSeq, setPausedSeq] = useState<number | null>(null);
-  const feed = useFeed(filter, pausedSeq);
+  const feed = useFeed(view, filter, pausedSeq);
   const pausedEvents = useStructuralSharing(
     useMemo(
       () =>

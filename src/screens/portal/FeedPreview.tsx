@@ -25,7 +25,7 @@ export function FeedPreview({ filter, showsSite }: Props): ReactNode {
   const { t } = useTranslation(['portal', 'common']);
   const navigation = useNavigation();
   const openJob = useOpenJob();
-  const feed = useFeed(filter);
+  const feed = useFeed('livePage', filter);
   const { rows } = useFeedRows(feed.items, showsSite);
   const { siteId, kind } = filter;
   const openFeed = useCallback(

@@ -40,6 +40,7 @@ export function FeedScreen({
     >
       <FeedList
         key={JSON.stringify(filter)}
+        view="feedPage"
         filter={filter}
         showsSite={sites.length > 1 && !filter.siteId}
         pageTitle={t('feed.title')}

@@ -7,6 +7,7 @@ import {
 import { createTestJob } from '../../../test/support/createTestJob';
 import { createTestSession } from '../../../test/support/createTestSession';
 import { renderApp } from '../../../test/support/renderApp';
+import * as rowDescriptions from '../../components/feed/describeRow';
 
 const session = createTestSession('customer');
 const job = createTestJob(session, { status: 'in_progress' });
@@ -41,6 +42,28 @@ test('a tick updates the card and the feed without a request', async () => {
   expect(await screen.findByText('1 of 3 tasks')).toBeOnTheScreen();
   expect(await screen.findByText('Wipe worktops')).toBeOnTheScreen();
   expect(server.requests.slice(requestCount)).toEqual([]);
+});
+
+test('a tick renders no feed row but its own', async () => {
+  const { startJob, tickTask } = createEventSource(job);
+  const server = await openPortal(
+    {
+      'GET /feed': {
+        items: [startJob(), tickTask(0)].reverse(),
+        nextCursor: null,
+      },
+    },
+    'feed',
+  );
+  const describeEvent = jest.spyOn(rowDescriptions, 'describeEvent');
+  const tick = tickTask(2);
+
+  await act(async () => server.sendEvents(tick));
+  await screen.findByText('Mop floor');
+
+  expect(new Set(describeEvent.mock.calls.map(([event]) => event.seq))).toEqual(
+    new Set([tick.seq]),
+  );
 });
 
 test('a screen reader hears one summary for several rows', async () => {

@@ -122,6 +122,7 @@ export function LiveScreen({
         >
           <FeedList
             key={JSON.stringify(filter)}
+            view="livePage"
             filter={filter}
             showsSite={showsSite}
             pageTitle={t('common:tabs.Live')}

@@ -5,6 +5,7 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { CardList } from '../../components/portal/CardList';
 import { IrregularityCard } from '../../components/portal/IrregularityCard';
+import { useColumnCount } from '../../components/portal/useColumnCount';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { useSession } from '../../data/account/useSession';
@@ -27,6 +28,7 @@ export function PortalIrregularitiesScreen({
   const { t } = useTranslation(['portal', 'common']);
   const { company } = useSession();
   const isWide = useIsWide();
+  const columnCount = useColumnCount();
   const openJob = useOpenJob();
   const sites = useSiteOptions();
   const status = params?.status === 'resolved' ? 'resolved' : 'open';
@@ -63,6 +65,7 @@ export function PortalIrregularitiesScreen({
       <CardList
         key={`${status}/${siteId}`}
         query={irregularities}
+        columnCount={columnCount}
         empty={
           <EmptyState
             icon="circle-check"
