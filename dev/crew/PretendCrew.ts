@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isAxiosError } from 'axios';
 import { WORKERS } from '../demo/content/workers';
 import { TEST_LOGINS } from '../demo/testLogins';
 import { CrewMember } from './CrewMember';
@@ -8,6 +9,14 @@ import { ensureVisibleJob } from './ensureVisibleJob';
 const CREW = Object.values(WORKERS).filter(
   ({ email }) => email !== TEST_LOGINS.cleaner.email,
 );
+
+/** Rethrows a refusal. A request without a response is repeated in the next round. */
+function tolerateRestart(error: unknown): true {
+  if (isAxiosError(error) && error.response === undefined) {
+    return true;
+  }
+  throw error;
+}
 
 /** Works through the demo company's jobs of today, one member's step at a time. */
 export class PretendCrew {
@@ -63,7 +72,8 @@ export class PretendCrew {
       hasWorked = false;
       for (const member of members) {
         await sleep(this.stepIntervalMs, undefined, { signal });
-        hasWorked = (await member.performNextStep()) || hasWorked;
+        hasWorked =
+          (await member.performNextStep().catch(tolerateRestart)) || hasWorked;
       }
     }
   }

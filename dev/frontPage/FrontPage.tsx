@@ -29,7 +29,7 @@ export function FrontPage(): ReactNode {
           <AppPane
             name="desk"
             title="Web view"
-            logins={['customer', 'otherCustomer', 'admin', 'newAdmin']}
+            logins={['customer', 'otherCustomer', 'admin']}
             Shell={BrowserShell}
             style={styles.desk}
           />

@@ -21,7 +21,7 @@ export function requireFreePort(port: number): Promise<number> {
   return probePort(port).catch(({ code }: NodeJS.ErrnoException) => {
     const cause = code === 'EADDRINUSE' ? 'is in use' : 'cannot be opened';
     throw new ConfigurationError(
-      `Port ${port} ${cause}. Choose another: PORT=${port + 1024} npm run dev`,
+      `Port ${port} ${cause}. Choose another, or any free one: PORT=0 npm run dev`,
     );
   });
 }

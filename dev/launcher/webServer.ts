@@ -1,4 +1,10 @@
-import { createServer, mergeConfig, type Plugin } from 'vite';
+import {
+  createLogger,
+  createServer,
+  type Logger,
+  mergeConfig,
+  type Plugin,
+} from 'vite';
 import { createBaseConfig } from '../../web/viteBase.mjs';
 import { PHONE_API_PATH } from '../controls';
 import type { MailCatcher } from '../standIns/mailCatcher';
@@ -28,6 +34,19 @@ const pageRouter: Plugin = {
   },
 };
 
+/** Omits proxy errors, which every closed tab and every server restart cause. */
+function createQuietLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/proxy (socket )?error/.test(message)) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 /** Serves the front page at /, the app under /app/, and the API on every other path. */
 export async function startWebServer(
   port: number,
@@ -39,8 +58,7 @@ export async function startWebServer(
     mergeConfig(createBaseConfig('development'), {
       configFile: false,
       appType: 'mpa',
-      logLevel: 'warn',
-      clearScreen: false,
+      customLogger: createQuietLogger(),
       plugins: [pageRouter],
       optimizeDeps: { entries: [FRONT_PAGE_PATH, APP_PAGE_PATH] },
       server: {

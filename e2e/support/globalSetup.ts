@@ -19,7 +19,9 @@ export default async function startBackend() {
   if (backend.exitCode !== null) {
     throw new Error(`The test server exited with code ${backend.exitCode}.`);
   }
-  Object.assign(process.env, environment);
+  Object.assign(process.env, environment, {
+    E2E_BUILD_DIRECTORY: buildDirectory,
+  });
   return async () => {
     backend.kill();
     await exit;

@@ -1,4 +1,4 @@
-import type { SyncProblem } from '@spruceline/contract';
+import type { ProblemCode, SyncProblem } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,6 @@ import { UnsyncedEntries } from '../../components/office/UnsyncedEntries';
 import { BarRow } from '../../components/ui/BarRow';
 import { Text } from '../../components/ui/Text';
 import { joinParts } from '../../i18n/joinParts';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/metrics';
 import { SyncProblemActions } from './SyncProblemActions';
@@ -23,7 +22,7 @@ export function SyncProblemRow({
   showsJob = false,
 }: Props): ReactNode {
   const { t } = useTranslation('office');
-  const getErrorMessage = useErrorMessage();
+  const { t: translateProblem } = useTranslation('problems');
   const { formatDay, toDate } = useFormat();
   const {
     kind,
@@ -41,7 +40,9 @@ export function SyncProblemRow({
   function explainProblem(): string {
     if (remedy === 'none') {
       const cause =
-        code === 'not_found' ? t('problem.removed') : getErrorMessage({ code });
+        code === 'not_found'
+          ? t('problem.removed')
+          : translateProblem([code as ProblemCode, 'unknown']);
       return kind === 'write'
         ? `${cause} ${t('problem.remedy.none')}`
         : t('problem.imageLost');
