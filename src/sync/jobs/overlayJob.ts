@@ -90,23 +90,26 @@ function applyWrites(
   const tasks = new Map<string, TaskView>(
     job.tasks.map(task => [task.id, task]),
   );
+  const changedTasks: TaskView[] = [];
   for (const write of writes) {
     if (!isJobWrite(write) || write.failure) {
       continue;
     }
     const context = createEntryContext(write.body, session);
     if (write.kind !== 'job.task') {
-      job = applyWrite(mergeTasks(job, [...tasks.values()]), write, context);
+      job = applyWrite(mergeTasks(job, changedTasks), write, context);
       continue;
     }
     const task = tasks.get(write.body.id);
     const change = { ...write.body, writeId: write.id };
     const decision = task && decideTaskChange(job, task, change, context);
     if (task && decision?.outcome === 'apply') {
-      tasks.set(task.id, { ...task, ...decision.patch, isPending: true });
+      const changedTask = { ...task, ...decision.patch, isPending: true };
+      tasks.set(task.id, changedTask);
+      changedTasks.push(changedTask);
     }
   }
-  return mergeTasks(job, [...tasks.values()]);
+  return mergeTasks(job, changedTasks);
 }
 
 const lastOverlays = new WeakMap<Job, { writes: readonly Write[]; job: Job }>();

@@ -75,6 +75,14 @@ export class EventSequencer {
     if (this.cursor === null) {
       return false;
     }
+    if (lastSeq < this.cursor) {
+      // This server process lags, or the database was restored from a backup.
+      const { items } = await this.api.get<Page<FeedEvent>>('/feed', {
+        limit: 1,
+      });
+      this.cursor = Math.min(this.cursor, items[0]?.seq ?? 0);
+      return false;
+    }
     for (let pageCount = 0; this.cursor < lastSeq; pageCount += 1) {
       if (pageCount === MAX_CATCH_UP_PAGES) {
         return false;
