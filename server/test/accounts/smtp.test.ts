@@ -1,3 +1,4 @@
+import { createTransport } from 'nodemailer';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMailCatcher } from '../../../dev/standIns/mailCatcher';
 import { createSmtpMailer, getTransportOptions } from '../../src/adapters/smtp';
@@ -17,6 +18,17 @@ test('a query parameter cannot turn TLS off', () => {
   expect(
     getTransportOptions('smtp://mail.example.com?requireTLS=false').url,
   ).toBe('smtp://mail.example.com');
+});
+
+test("a remote host's options send nothing to a server without TLS", async () => {
+const mailCatcher = await startMailCatcher();
+onTestFinished(() => mailCatcher.close());
+const transport = createTransport({ ...getTransportOptions('smtp://mail.example.com'), url: mailCatcher.smtpUrl });
+
+const delivery = transport.sendMail({ from: 'no-reply@example.com', to: 'maya@example.com', text: 'Report' });
+
+await expect(delivery).rejects.toMatchObject({ code: 'ETLS' });
+expect(mailCatcher.mails).toEqual([]);
 });
 
 test('an attachment arrives unchanged', async () => {

@@ -18,6 +18,7 @@ export function AccountScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const { user } = useProfile();
   const isWide = useIsWide();
+const isCleaner = user.role === 'cleaner';
   return (
     <Screen title={t('title')}>
       <Column gap={isWide ? 'xl' : 'md'}>
@@ -37,14 +38,11 @@ export function AccountScreen(): ReactNode {
           left={
             <>
               <ProfileCard />
-              {user.role === 'admin' && <CompanySettingsCard />}
+              {user.role === 'admin' && <CompanySettingsCard />}{isCleaner && <AppearanceCard />}
             </>
           }
           right={
-            <>
-              <AppearanceCard />
-              {user.role === 'cleaner' && <PositionPrivacyCard />}
-            </>
+            isCleaner ? <PositionPrivacyCard /> : <AppearanceCard />
           }
         />
         {!isWide && (

@@ -1,10 +1,10 @@
 import { updateCompanySchema, type Company } from '@spruceline/contract';
-import { pickBy } from 'es-toolkit';
 import { useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsForm } from '../../components/account/SettingsForm';
 import { bindField, bindTextField } from '../../components/form/bindField';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { useValidator } from '../../components/form/useValidator';
 import { Select } from '../../components/ui/Select';
 import { TextField } from '../../components/ui/TextField';
@@ -31,10 +31,7 @@ export function CompanyEditScreen({
     initialValues,
     validate: useValidator(updateCompanySchema),
     onSubmit: (values, { setSubmitting }) => {
-      const changes = pickBy(
-        updateCompanySchema.parse(values),
-        (value, name) => value !== initialValues[name],
-      );
+      const changes = pickChangedFields(updateCompanySchema.parse(values), initialValues);
       return save(() => updateCompany(changes))
         ? navigation.goBack()
         : setSubmitting(false);

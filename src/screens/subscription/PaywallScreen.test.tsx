@@ -147,3 +147,10 @@ test.each([
     ).toHaveLength(warningCount);
   },
 );
+
+test('no plan is offered while the subscription has long to run', async () => {
+await renderApp({ session: createTestSession('admin'), path: 'subscription', billing: createSandboxBilling() });
+
+expect(await screen.findByText(/You can renew in the last 7 days/)).toBeVisible();
+expect(screen.queryByRole('button', { name: /Subscribe|Restore/ })).toBeNull();
+});

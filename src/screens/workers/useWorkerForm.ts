@@ -1,9 +1,9 @@
 import { createUserSchema, type User } from '@spruceline/contract';
-import { pickBy } from 'es-toolkit';
 import { useFormik, type FormikProps } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { useValidator } from '../../components/form/useValidator';
 import { useToast } from '../../components/ui/useToast';
 import { useSession } from '../../data/account/useSession';
@@ -49,7 +49,7 @@ export function useWorkerForm(
     if (worker !== undefined) {
       updateWorker(
         worker,
-        pickBy(values, (value, name) => value !== initialValues[name]),
+        pickChangedFields(values, initialValues),
       );
       return;
     }
