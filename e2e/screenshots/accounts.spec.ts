@@ -85,26 +85,33 @@ test('login-log', async ({ demo, openApp }) => {
 });
 
 test('new company', async ({ emptyCompany, openApp }) => {
-const { admin } = emptyCompany;
-await admin.patch('/auth/me', { name: 'Maximiliane Wolfeschlegelsteinhausenberg'.repeat(3) });
-await setSubscriptionDays(emptyCompany, 3);
-for (const [name, path] of [['warning', 'home'], ['renewal-due', 'subscription'], ['workers-empty', 'workers'], ['worker-long-name', `workers/${admin.id}`]]) {
-const page = await openApp(admin, { path });
-await page.getByRole('heading', { level: 1 }).waitFor();
-await captureScreen(page, `accounts/${name}`, NARROW);
-}
+  const { admin } = emptyCompany;
+  await admin.patch('/auth/me', {
+    name: 'Maximiliane Wolfeschlegelsteinhausenberg'.repeat(3),
+  });
+  await setSubscriptionDays(emptyCompany, 3);
+  for (const [name, path] of [
+    ['warning', 'home'],
+    ['renewal-due', 'subscription'],
+    ['workers-empty', 'workers'],
+    ['worker-long-name', `workers/${admin.id}`],
+  ]) {
+    const page = await openApp(admin, { path });
+    await page.getByRole('heading', { level: 1 }).waitFor();
+    await captureScreen(page, `accounts/${name}`, NARROW);
+  }
 });
 
 test('company choice', async ({ company, emptyCompany, openApp }) => {
-const { name, email } = company.cleanerA;
-await emptyCompany.admin.post('/users', { name, email, role: 'cleaner' });
-const page = await openApp(null);
-await clickButton(page, 'Sign in with a code');
-await page.getByLabel('E-mail').fill(email);
-await clickButton(page, 'Send code');
-await page.getByLabel('6-digit code').fill(await waitForMailedCode(email));
-await page.getByRole('dialog').waitFor();
-await captureScreen(page, 'accounts/company-choice', NARROW);
+  const { name, email } = company.cleanerA;
+  await emptyCompany.admin.post('/users', { name, email, role: 'cleaner' });
+  const page = await openApp(null);
+  await clickButton(page, 'Sign in with a code');
+  await page.getByLabel('E-mail').fill(email);
+  await clickButton(page, 'Send code');
+  await page.getByLabel('6-digit code').fill(await waitForMailedCode(email));
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'accounts/company-choice', NARROW);
 });
 
 test('German at 320 px', async ({ demo, openApp }) => {

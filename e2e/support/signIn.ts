@@ -15,7 +15,9 @@ export async function submitPassword(
 
 export async function waitForMailedCode(email: string) {
   const findCode = async () =>
-    (await backend.listMail(email)).flatMap(mail => mail.subject.match(/^\d{6}/) ?? []).at(-1);
+    (await backend.listMail(email))
+      .flatMap(mail => mail.subject.match(/^\d{6}/) ?? [])
+      .at(-1);
   await expect.poll(findCode).toBeDefined();
   return (await findCode())!;
 }

@@ -1,13 +1,12 @@
 import { range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createServer } from '../../src/createServer';
-import { readSettings } from '../../src/settings';
 import { createApiClient } from '../support/apiClient';
 import {
   createTestCompany,
   createTestUser,
   type TestCompany,
 } from '../support/companyFixture';
+import { startProductionProcess } from '../support/serverProcess';
 import { PASSWORD, startAccountFixture } from './accountFixture';
 
 const { server, logIn, requestCode } = await startAccountFixture();
@@ -182,12 +181,9 @@ test('of parallel wrong passwords only ten are verified, for an unknown address 
   }
 });
 
-test('the wrong-password limit holds on a second server', async () => {
-  const secondServer = await createServer(
-    readSettings({ DATABASE_URL: server.databaseUrl, PORT: '0' }),
-    {},
-  );
-  onTestFinished(() => secondServer.close());
+test('the wrong-password limit holds in a second server process', async () => {
+  const secondServer = await startProductionProcess(server.databaseUrl);
+  onTestFinished(() => secondServer.stop());
   await sendWrongPasswords(email, 10);
 
   const response = await createApiClient(secondServer.url).post('/auth/login', {

@@ -21,14 +21,21 @@ test('a query parameter cannot turn TLS off', () => {
 });
 
 test("a remote host's options send nothing to a server without TLS", async () => {
-const mailCatcher = await startMailCatcher();
-onTestFinished(() => mailCatcher.close());
-const transport = createTransport({ ...getTransportOptions('smtp://mail.example.com'), url: mailCatcher.smtpUrl });
+  const mailCatcher = await startMailCatcher();
+  onTestFinished(() => mailCatcher.close());
+  const transport = createTransport({
+    ...getTransportOptions('smtp://mail.example.com'),
+    url: mailCatcher.smtpUrl,
+  });
 
-const delivery = transport.sendMail({ from: 'no-reply@example.com', to: 'maya@example.com', text: 'Report' });
+  const delivery = transport.sendMail({
+    from: 'no-reply@example.com',
+    to: 'maya@example.com',
+    text: 'Report',
+  });
 
-await expect(delivery).rejects.toMatchObject({ code: 'ETLS' });
-expect(mailCatcher.mails).toEqual([]);
+  await expect(delivery).rejects.toMatchObject({ code: 'ETLS' });
+  expect(mailCatcher.mails).toEqual([]);
 });
 
 test('an attachment arrives unchanged', async () => {

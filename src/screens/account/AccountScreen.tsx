@@ -18,7 +18,7 @@ export function AccountScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const { user } = useProfile();
   const isWide = useIsWide();
-const isCleaner = user.role === 'cleaner';
+  const isCleaner = user.role === 'cleaner';
   return (
     <Screen title={t('title')}>
       <Column gap={isWide ? 'xl' : 'md'}>
@@ -38,12 +38,11 @@ const isCleaner = user.role === 'cleaner';
           left={
             <>
               <ProfileCard />
-              {user.role === 'admin' && <CompanySettingsCard />}{isCleaner && <AppearanceCard />}
+              {user.role === 'admin' && <CompanySettingsCard />}
+              {isCleaner && <AppearanceCard />}
             </>
           }
-          right={
-            isCleaner ? <PositionPrivacyCard /> : <AppearanceCard />
-          }
+          right={isCleaner ? <PositionPrivacyCard /> : <AppearanceCard />}
         />
         {!isWide && (
           <Column gap="xs">

@@ -31,7 +31,10 @@ export function CompanyEditScreen({
     initialValues,
     validate: useValidator(updateCompanySchema),
     onSubmit: (values, { setSubmitting }) => {
-      const changes = pickChangedFields(updateCompanySchema.parse(values), initialValues);
+      const changes = pickChangedFields(
+        updateCompanySchema.parse(values),
+        initialValues,
+      );
       return save(() => updateCompany(changes))
         ? navigation.goBack()
         : setSubmitting(false);

@@ -149,8 +149,16 @@ test.each([
 );
 
 test('no plan is offered while the subscription has long to run', async () => {
-await renderApp({ session: createTestSession('admin'), path: 'subscription', billing: createSandboxBilling() });
+  await renderApp({
+    session: createTestSession('admin'),
+    path: 'subscription',
+    billing: createSandboxBilling(),
+  });
 
-expect(await screen.findByText(/You can renew in the last 7 days/)).toBeVisible();
-expect(screen.queryByRole('button', { name: /Subscribe|Restore/ })).toBeNull();
+  expect(
+    await screen.findByText(/You can renew in the last 7 days/),
+  ).toBeVisible();
+  expect(
+    screen.queryByRole('button', { name: /Subscribe|Restore/ }),
+  ).toBeNull();
 });

@@ -21,7 +21,11 @@ export function SubscriptionScreen(): ReactNode {
         <Notice
           variant={isRenewalDue ? 'warning' : 'success'}
           title={status}
-          message={isRenewalDue ? t('subscription.consequence') : t('subscription.reminder', { days: RENEWAL_DAYS })}
+          message={
+            isRenewalDue
+              ? t('subscription.consequence')
+              : t('subscription.reminder', { days: RENEWAL_DAYS })
+          }
         />
         {isRenewalDue ? <SubscriptionOffer /> : <BenefitList />}
       </Column>

@@ -17,5 +17,7 @@ export function useRenewalWarning(): string | null {
   if (count > RENEWAL_DAYS) {
     return null;
   }
-  return count > 0 ? t('subscription.endsIn', { count }) : t('subscription.endsToday');
+  return count > 0
+    ? t('subscription.endsIn', { count })
+    : t('subscription.endsToday');
 }

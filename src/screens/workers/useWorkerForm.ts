@@ -47,10 +47,7 @@ export function useWorkerForm(
 
   function enqueueValues(values: Values): void {
     if (worker !== undefined) {
-      updateWorker(
-        worker,
-        pickChangedFields(values, initialValues),
-      );
+      updateWorker(worker, pickChangedFields(values, initialValues));
       return;
     }
     inviteWorker({ id, ...values });
