@@ -73,6 +73,10 @@ describe('rows', () => {
     },
   );
 
+  test('the assigned cleaner lists the irregularity', async () => {
+    expect((await cleanerA.get('/irregularities')).body.items).toEqual([irregularity]);
+  });
+
   test('an unassigned cleaner gets 404 for each write', async () => {
     const responses = await Promise.all([
       startJob(cleanerB, job),

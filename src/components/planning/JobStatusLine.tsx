@@ -49,6 +49,7 @@ export function JobStatusLine({ job }: { job: PlannedJob }): ReactNode {
           <Text
             variant="caption"
             weight="medium"
+            numberOfLines={1}
             color={color}
             style={styles.shrink}
           >

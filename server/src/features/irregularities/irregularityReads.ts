@@ -10,12 +10,16 @@ import { redactIrregularity, type Viewer } from '../jobs/redaction';
 
 export function createIrregularityQuery(
   transaction: Transaction,
-  { companyId, customerId }: UserActor,
+  { companyId, customerId, role, userId }: UserActor,
   filter: Omit<IrregularityQuery, 'limit' | 'cursor'>,
 ): SelectQueryBuilder<IrregularityEntity> {
   const query = transaction.manager
     .createQueryBuilder(IrregularityEntity, 'irregularity')
     .where({ ...omitBy(filter, isUndefined), companyId });
+  // Repeats the policy's condition in a form that an index serves.
+  if (role === 'cleaner') {
+    query.andWhere('irregularity.jobId = ANY(ARRAY(SELECT job_id FROM job_workers WHERE user_id = :userId))', { userId });
+  }
   return customerId === null ? query : query.andWhere({ customerId });
 }
 
