@@ -13,6 +13,26 @@ import {
 export type JobState = Omit<JobSummary, 'workerIds' | 'workers'>;
 export type JobPatch = Partial<JobState>;
 
+/** The fields of a job that has no entry. */
+export const NOT_STARTED_FIELDS = {
+  status: 'scheduled',
+  doneCount: 0,
+  startedAt: null,
+  startedBy: null,
+  startReceivedAt: null,
+  startLat: null,
+  startLng: null,
+  address: null,
+  siteProximity: null,
+  lastEntryAt: null,
+  finishedAt: null,
+  finishedBy: null,
+  finishReceivedAt: null,
+  minutes: null,
+  signatureId: null,
+  signatureSkipReason: null,
+} satisfies JobPatch;
+
 /** Of two starts, the earliest one without a time flag takes precedence. */
 function supersedesStart(
   job: JobState,

@@ -1,6 +1,6 @@
 import type { EntryContext } from './decision';
 import type { TaskEntry } from './records';
-import type { JobState } from './statusRules';
+import { type JobState, NOT_STARTED_FIELDS } from './statusRules';
 import { NOT_DONE_FIELDS } from './taskRules';
 
 /** Returns the instant at `time` (HH:MM, UTC) on the date of `createJob`. */
@@ -31,24 +31,9 @@ export function createJob(fields: Partial<JobState> = {}): JobState {
     siteAddress: '12 Quay Street',
     date: '2027-01-07',
     startTime: null,
-    status: 'scheduled',
     revision: 1,
     taskCount: 2,
-    doneCount: 0,
-    startedAt: null,
-    startedBy: null,
-    startReceivedAt: null,
-    startLat: null,
-    startLng: null,
-    address: null,
-    siteProximity: null,
-    lastEntryAt: null,
-    finishedAt: null,
-    finishedBy: null,
-    finishReceivedAt: null,
-    minutes: null,
-    signatureId: null,
-    signatureSkipReason: null,
+    ...NOT_STARTED_FIELDS,
     ...fields,
   };
 }

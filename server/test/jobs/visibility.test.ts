@@ -74,7 +74,9 @@ describe('rows', () => {
   );
 
   test('the assigned cleaner lists the irregularity', async () => {
-    expect((await cleanerA.get('/irregularities')).body.items).toEqual([irregularity]);
+    expect((await cleanerA.get('/irregularities')).body.items).toEqual([
+      irregularity,
+    ]);
   });
 
   test('an unassigned cleaner gets 404 for each write', async () => {

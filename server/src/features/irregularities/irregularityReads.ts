@@ -18,7 +18,10 @@ export function createIrregularityQuery(
     .where({ ...omitBy(filter, isUndefined), companyId });
   // Repeats the policy's condition in a form that an index serves.
   if (role === 'cleaner') {
-    query.andWhere('irregularity.jobId = ANY(ARRAY(SELECT job_id FROM job_workers WHERE user_id = :userId))', { userId });
+    query.andWhere(
+      'irregularity.jobId = ANY(ARRAY(SELECT job_id FROM job_workers WHERE user_id = :userId))',
+      { userId },
+    );
   }
   return customerId === null ? query : query.andWhere({ customerId });
 }
