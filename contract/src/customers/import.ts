@@ -111,6 +111,5 @@ export type ImportResult = z.infer<typeof importResultSchema>;
 
 export const importProgressSchema = z.object({
   savedCount: z.number(),
-  totalCount: z.number(),
 });
 export type ImportProgress = z.infer<typeof importProgressSchema>;

@@ -56,7 +56,7 @@ export function toSearchText(customer: Customer): string {
     number ?? '',
     ...contacts.map(contact => contact.phone),
   ].map(toCompactText);
-  return `${foldText(texts.join(' '))} ${compactTexts.join(' ')}`;
+  return [foldText(texts.join(' ')), ...compactTexts].join(' ');
 }
 
 export function toSearchTerms(query: string): string[] {

@@ -4,30 +4,33 @@ import { uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { planImport } from '../../src/features/customers/import/plan/planImport';
+import { parseRows } from '../../src/features/customers/import/rows/parseRows';
 import { readCsv } from '../../src/features/customers/import/table/readCsv';
 
 const companyId = randomUUID();
 
 /** Imports each file in turn. Returns the last result and all customers. */
-function importFiles(...files: string[]) {
+async function importFiles(...files: string[]) {
   let customers: Customer[] = [];
-  const results = files.map(file => {
-    const { updates, result } = planImport(readCsv(Buffer.from(file)), {
-      id: companyId,
-      customers,
-    });
-    customers = uniqBy(
-      [...updates.map(update => update.after), ...customers],
-      customer => customer.id,
+  let result;
+  for (const file of files) {
+    result = await planImport(
+      parseRows(readCsv(Buffer.from(file))),
+      { id: companyId, customers },
+      updates => {
+        customers = uniqBy(
+          [...updates.map(update => update.after), ...customers],
+          customer => customer.id,
+        );
+      },
     );
-    return result;
-  });
-  return { ...results.at(-1)!, customers };
+  }
+  return { ...result, customers };
 }
 
-test('a known number renames its customer', () => {
+test('a known number renames its customer', async () => {
   expect(
-    importFiles(
+    await importFiles(
       'Customer no,Name\n1,Alder',
       'Customer no,Name\n1,Alder & Finch',
     ),
@@ -37,35 +40,58 @@ test('a known number renames its customer', () => {
   });
 });
 
-test('a known number needs no name', () => {
-  const { customers } = importFiles(
+test.each(['1042.0', '1.042E+03', '"1,042"', '1.042', '1 042', '１０４２'])(
+  'the formatted number %s matches 1042',
+  async number => {
+    expect(
+      await importFiles(
+        'Customer no,Name\n1042,Alder',
+        `Customer no,Name\n${number},Alder`,
+      ),
+    ).toMatchObject({ created: 0, unchanged: 1 });
+  },
+);
+
+test('leading zeros make a different number', async () => {
+  expect(
+    await importFiles('Customer no,Name\n00417,Alder\n417,Birch'),
+  ).toMatchObject({ created: 2 });
+});
+
+test('a known number needs no name', async () => {
+  const { customers } = await importFiles(
     'Customer no,Name\n1,Alder',
     'Customer no,Name,Notes\n1,,Pays late',
   );
   expect(customers).toMatchObject([{ name: 'Alder', notes: 'Pays late' }]);
 });
 
-test('a name matches without regard to case and accents', () => {
-  expect(importFiles('Name\nCafé Müller', 'Name\nCAFE  MULLER')).toMatchObject({
+test('a name matches without regard to case and accents', async () => {
+  expect(
+    await importFiles('Name\nCafé Müller', 'Name\nCAFE  MULLER'),
+  ).toMatchObject({
     unchanged: 1,
     customers: [{ name: 'Café Müller' }],
   });
 });
 
-test('a customer with no number receives the one in the file', () => {
-  const { customers } = importFiles('Name\nAlder', 'Customer no,Name\n7,Alder');
+test('a customer with no number receives the one in the file', async () => {
+  const { customers } = await importFiles(
+    'Name\nAlder',
+    'Customer no,Name\n7,Alder',
+  );
   expect(customers).toMatchObject([{ number: '7' }]);
 });
 
-test('a different number never merges with a namesake', () => {
+test('a different number never merges with a namesake', async () => {
   expect(
-    importFiles('Customer no,Name\n1,Alder', 'Customer no,Name\n2,Alder'),
+    await importFiles('Customer no,Name\n1,Alder', 'Customer no,Name\n2,Alder'),
   ).toMatchObject({ created: 1, updated: 0 });
 });
 
-test('a name that fits several customers is left out', () => {
+test('a name that fits several customers is left out', async () => {
   expect(
-    importFiles(
+    await importFiles(
       'Customer no,Name\n1,Alder\n2,Alder',
       'Name,Notes\nAlder,Pays late',
     ),
@@ -76,31 +102,33 @@ test('a name that fits several customers is left out', () => {
   });
 });
 
-test('a second name under one number is left out', () => {
-  expect(importFiles('Customer no,Name\n1,Alder\n1,Birch')).toMatchObject({
-    customers: [{ name: 'Alder' }],
-    problems: [{ row: 3, code: 'conflicting_value', field: 'name' }],
-  });
+test('a second name under one number is left out', async () => {
+  expect(await importFiles('Customer no,Name\n1,Alder\n1,Birch')).toMatchObject(
+    {
+      customers: [{ name: 'Alder' }],
+      problems: [{ row: 3, code: 'conflicting_value', field: 'name' }],
+    },
+  );
 });
 
-test('the notes of several rows are all kept', () => {
-  const { customers } = importFiles(
+test('the notes of several rows are all kept', async () => {
+  const { customers } = await importFiles(
     'Name,Notes\nAlder,Pays late\nAlder,Has a dog\nAlder,Pays late',
   );
   expect(customers).toMatchObject([{ notes: 'Pays late\nHas a dog' }]);
 });
 
-test('an empty cell erases nothing', () => {
+test('an empty cell erases nothing', async () => {
   const header = 'Name,Notes,Contact,Phone,Site,Address,Lat,Lng';
-  const result = importFiles(
+  const result = await importFiles(
     `${header}\nAlder,Pays late,Maya,333,Depot,1 Quay,52,13`,
     `${header}\nAlder,,Maya,,Depot,,,`,
   );
   expect(result).toMatchObject({ updated: 0, unchanged: 1 });
 });
 
-test('a new address of a known person updates that contact', () => {
-  const { customers } = importFiles(
+test('a new address of a known person updates that contact', async () => {
+  const { customers } = await importFiles(
     'Name,Contact,Email\nAlder,Maya,old@a.example',
     'Name,Contact,Email\nAlder,Maya,new@a.example',
   );
@@ -109,8 +137,8 @@ test('a new address of a known person updates that contact', () => {
   ]);
 });
 
-test('a phone with no person belongs to the main contact', () => {
-  const { customers } = importFiles(
+test('a phone with no person belongs to the main contact', async () => {
+  const { customers } = await importFiles(
     'Name,Contact,Phone\nAlder,Maya,111',
     'Name,Phone\nAlder,222',
   );
@@ -119,8 +147,8 @@ test('a phone with no person belongs to the main contact', () => {
   ]);
 });
 
-test('another person is added after the main contact', () => {
-  const { customers } = importFiles(
+test('another person is added after the main contact', async () => {
+  const { customers } = await importFiles(
     'Name,Contact,Phone\nAlder,Maya,111',
     'Name,Contact,Phone\nAlder,Tom,111',
   );
@@ -129,8 +157,8 @@ test('another person is added after the main contact', () => {
   ]);
 });
 
-test('two people who share an address stay two contacts', () => {
-  const { customers } = importFiles(
+test('two people who share an address stay two contacts', async () => {
+  const { customers } = await importFiles(
     'Name,Contact,Email\nAlder,Maya,info@a.example\nAlder,Tom,info@a.example',
   );
   expect(customers).toMatchObject([
@@ -138,8 +166,8 @@ test('two people who share an address stay two contacts', () => {
   ]);
 });
 
-test('two floors at one address stay two sites', () => {
-  const { customers } = importFiles(
+test('two floors at one address stay two sites', async () => {
+  const { customers } = await importFiles(
     'Name,Site,Address\nAlder,Floor 1,1 Quay',
     'Name,Site,Address\nAlder,Floor 2,1 Quay',
   );
@@ -148,8 +176,8 @@ test('two floors at one address stay two sites', () => {
   ]);
 });
 
-test('a site with no name is named after its street', () => {
-  const { customers } = importFiles(
+test('a site with no name is named after its street', async () => {
+  const { customers } = await importFiles(
     'Name,Street,City\nAlder,12 Quay Street,Bristol',
   );
   expect(customers).toMatchObject([
@@ -157,7 +185,7 @@ test('a site with no name is named after its street', () => {
   ]);
 });
 
-test('importing any file a second time changes nothing', () => {
+test('importing any file a second time changes nothing', async () => {
   const createCell = (...values: string[]) => fc.constantFrom('', ...values);
   const row = fc.tuple(
     createCell('1', '2', '3'),
@@ -176,10 +204,10 @@ test('importing any file a second time changes nothing', () => {
         '\n',
       ),
     );
-  fc.assert(
-    fc.property(file, file, (earlierFile, repeatedFile) => {
+  await fc.assert(
+    fc.asyncProperty(file, file, async (earlierFile, repeatedFile) => {
       expect(
-        importFiles(earlierFile, repeatedFile, repeatedFile),
+        await importFiles(earlierFile, repeatedFile, repeatedFile),
       ).toMatchObject({ created: 0, updated: 0 });
     }),
     { seed: 4, numRuns: 300 },

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import type { Customer } from '@spruceline/contract';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { planImport } from '../../src/features/customers/import/plan/planImport';
+import { parseRows } from '../../src/features/customers/import/rows/parseRows';
 import { readTable } from '../../src/features/customers/import/table/readTable';
 
 async function planFile(content: string | Uint8Array) {
   const table = await readTable(Buffer.from(content));
-  const { updates, result } = planImport(table, {
-    id: randomUUID(),
-    customers: [],
-  });
-  return {
-    customers: updates.map(update => update.after),
-    problems: result.problems,
-  };
+  const customers: Customer[] = [];
+  const { problems } = await planImport(
+    parseRows(table),
+    { id: randomUUID(), customers: [] },
+    updates => customers.push(...updates.map(update => update.after)),
+  );
+  return { customers, problems };
 }
 
 const CLEAN_FILE =
@@ -81,6 +82,23 @@ describe('a file as people save it', () => {
     );
     expect(customers).toMatchObject([
       { name: '"The Mill" Ltd', notes: 'Use the 12" pad' },
+    ]);
+  });
+
+  test.each(['-1.5', '"-1,5"', '(1.5)', '1.5-', '-1.5E+00', '−１.５'])(
+    'reads the coordinate %s',
+    async lng => {
+      const { customers } = await planFile(`Name,Lat,Lng\nAlder,53,${lng}`);
+      expect(customers).toMatchObject([{ sites: [{ lng: -1.5 }] }]);
+    },
+  );
+
+  test('puts the street first in any column order', async () => {
+    const { customers } = await planFile(
+      'City,Street,Name\nBristol,12 Quay Street,Alder',
+    );
+    expect(customers).toMatchObject([
+      { sites: [{ address: '12 Quay Street, Bristol' }] },
     ]);
   });
 
@@ -199,6 +217,8 @@ test.each([
   ['rounded_number', 'Name,Phone\nAlder,4.93056E+11'],
   ['invalid_value', 'Name,Active\nAlder,maybe'],
   ['too_long', `Name,Phone\n${'A'.repeat(201)},333`],
+  ['invalid_value', 'Name,Phone\nAlder,#NAME?'],
+  ['summary_row', 'Name,Balance\n-----,-----'],
   ['summary_row', 'Name,Balance\nTOTAL,120.00'],
 ])('a row is left out as %s', async (code, content) => {
   expect(await planFile(content)).toMatchObject({

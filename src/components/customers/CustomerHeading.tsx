@@ -8,6 +8,8 @@ import { Row } from '../layout/Row';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 
+const LONG_NAME_LENGTH = 40;
+
 interface Props {
   customer: Customer;
   actions?: ReactNode;
@@ -22,7 +24,11 @@ export function CustomerHeading({ customer, actions }: Props): ReactNode {
     <Row gap="md">
       <Avatar name={name} size={64} />
       <View style={styles.text}>
-        <Text variant="heading" headingLevel={2} numberOfLines={2}>
+        <Text
+          variant={name.length > LONG_NAME_LENGTH ? 'label' : 'heading'}
+          headingLevel={2}
+          numberOfLines={4}
+        >
           {name}
         </Text>
         <Text variant="caption" numberOfLines={2}>

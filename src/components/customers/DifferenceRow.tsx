@@ -6,9 +6,9 @@ import { BarRow } from '../ui/BarRow';
 import { FieldChange } from './FieldChange';
 
 const ACTIONS = {
-  created: { verb: 'create', color: 'accent', icon: 'plus' },
-  updated: { verb: 'update', color: 'info', icon: 'pen' },
-  removed: { verb: 'delete', color: 'danger', icon: 'minus' },
+  created: { verb: 'create', color: 'accent' },
+  updated: { verb: 'update', color: 'info' },
+  removed: { verb: 'delete', color: 'danger' },
 } as const;
 
 export function DifferenceRow({
@@ -18,7 +18,7 @@ export function DifferenceRow({
 }): ReactNode {
   const { t } = useTranslation('records');
   const { action, recordType, recordName, fields } = difference;
-  const { verb, color, icon } = ACTIONS[action];
+  const { verb, color } = ACTIONS[action];
   // The title already names a created or removed record.
   const listedFields = fields.filter(
     ({ field }) => action === 'updated' || field !== 'name',
@@ -27,7 +27,7 @@ export function DifferenceRow({
   return (
     <BarRow
       color={color}
-      icon={icon}
+
       title={joinParts(t(`write.${verb}_${recordType}`), recordName)}
     >
       {listedFields.map(fieldDifference => (

@@ -6,9 +6,7 @@ import type {
 } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Row } from '../layout/Row';
-import { Icon } from '../ui/Icon';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -39,41 +37,29 @@ export function FieldChange({
     from: formatValue(from),
     to: formatValue(to),
   };
-  const isUpdate = action === 'updated';
 
   return (
-    <Row
-      wrap
+    <View
       accessible
       role="group"
       aria-label={t('history.change', texts)}
       style={styles.line}
     >
-      <Text variant="caption">{texts.field}</Text>
-      {action !== 'created' && (
-        <Text
-          color="inkMuted"
-          style={[styles.value, from !== null && styles.replaced]}
-        >
-          {texts.from}
-        </Text>
-      )}
-      {isUpdate && <Icon name="arrow-right" size={10} color="inkMuted" />}
-      {action !== 'removed' && (
-        <Text
-          selectable
-          color={to === null ? 'inkMuted' : 'ink'}
-          style={styles.value}
-        >
-          {texts.to}
-        </Text>
-      )}
-    </Row>
+      <Text selectable>
+        <Text color="inkMuted">{texts.field}: </Text>
+        {action !== 'created' && (
+          <Text color="inkMuted" style={from !== null && styles.replaced}>
+            {texts.from}
+          </Text>
+        )}
+        {action === 'updated' && ' → '}
+        {action !== 'removed' && texts.to}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0, marginTop: 2 },
-  value: { flexShrink: 1, maxWidth: '100%' },
+  line: { marginTop: 2 },
   replaced: { textDecorationLine: 'line-through' },
 });

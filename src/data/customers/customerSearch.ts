@@ -6,7 +6,7 @@ import {
   toSearchTerms,
   toSearchText,
 } from '@spruceline/contract';
-import { partition, sortBy } from 'es-toolkit';
+import { once, partition, sortBy } from 'es-toolkit';
 
 /** An edit replaces the customer object, so a cached text is never stale. */
 function cacheByCustomer(
@@ -31,24 +31,38 @@ export function sortCustomers(customers: Customer[]): Customer[] {
   return sortBy(customers, [getFoldedName, 'id']);
 }
 
-/** Customers whose name starts with `query` come first. */
-export function searchCustomers(
+/** Returns a search function. Customers whose name starts with the query come first. */
+export function createCustomerSearch(
   customers: Customer[],
-  query: string,
-): Customer[] {
-  const terms = toSearchTerms(query);
-  if (terms.length === 0) {
-    return customers;
-  }
-  const matches = customers.filter(customer => {
-    const text = getSearchText(customer);
-    return terms.every(term => text.includes(term));
-  });
-  const prefix = foldText(query);
-  const [prefixMatches, otherMatches] = partition(matches, customer =>
-    getFoldedName(customer).startsWith(prefix),
+): (query: string) => Customer[] {
+  const listEntries = once(() =>
+    customers.map(customer => ({ customer, text: getSearchText(customer) })),
   );
-  return prefixMatches.concat(otherMatches);
+  let previous:
+    { terms: string[]; matches: ReturnType<typeof listEntries> } | undefined;
+
+  return query => {
+    const terms = toSearchTerms(query);
+    if (terms.length === 0) {
+      return customers;
+    }
+    // A further keystroke can only narrow the previous matches.
+    let matches = previous?.terms.every((term, index) =>
+      terms[index]?.includes(term),
+    )
+      ? previous.matches
+      : listEntries();
+    for (const term of terms) {
+      matches = matches.filter(entry => entry.text.includes(term));
+    }
+    previous = { terms, matches };
+    // A search text begins with the name.
+    const prefix = foldText(query);
+    const [prefixMatches, otherMatches] = partition(matches, entry =>
+      entry.text.startsWith(prefix),
+    );
+    return prefixMatches.concat(otherMatches).map(entry => entry.customer);
+  };
 }
 
 export interface Duplicate {

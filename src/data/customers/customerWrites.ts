@@ -78,7 +78,6 @@ export const DEPENDENT_QUERY_KEYS = [
   ['users'],
   ['jobs'],
   ['repeats'],
-  ['dashboard'],
 ];
 
 export function isCustomerWrite(write: Write): boolean {

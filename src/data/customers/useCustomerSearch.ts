@@ -1,6 +1,6 @@
 import type { Customer } from '@spruceline/contract';
 import { useEffect, useMemo } from 'react';
-import { getSearchText, searchCustomers } from './customerSearch';
+import { createCustomerSearch, getSearchText } from './customerSearch';
 
 const INDEX_CHUNK_SIZE = 250;
 
@@ -21,5 +21,9 @@ export function useCustomerSearch(
     return () => clearTimeout(timer);
   }, [customers]);
 
-  return useMemo(() => searchCustomers(customers, query), [customers, query]);
+  const searchCustomers = useMemo(
+    () => createCustomerSearch(customers),
+    [customers],
+  );
+  return useMemo(() => searchCustomers(query), [searchCustomers, query]);
 }

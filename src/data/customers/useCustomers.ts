@@ -1,4 +1,4 @@
-import type { Customer } from '@spruceline/contract';
+import { type Customer, MINUTE_MS } from '@spruceline/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ApiError } from '../../api/ApiError';
@@ -29,6 +29,8 @@ export function useCustomers(): DirectoryStatus & { customers: Customer[] } {
       fetchDirectory(api, client.getQueryData<Directory>(queryKey)),
     gcTime: Infinity,
     structuralSharing: false,
+    // No live event announces a colleague's edit, and a reply with no changes is tiny.
+    refetchInterval: MINUTE_MS,
   });
   const writes = usePendingWrites(isCustomerWrite);
   const customers = useMemo(

@@ -33,7 +33,7 @@ export function ColumnsStep({
   onContinue,
   onBack,
 }: Props): ReactNode {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation(['records', 'common', 'problems']);
   const filledColumns = table.columns
     .map((column, index) => ({ ...column, index }))
     .filter(column => column.samples.length > 0);
@@ -45,7 +45,8 @@ export function ColumnsStep({
   return (
     <ImportFrame
       step="columns"
-      error={canContinue ? error : { code: 'import_no_name_column' }}
+      error={error}
+      warning={canContinue ? undefined : t('problems:import_no_name_column')}
       secondaryAction={{
         label: t('common:actions.back'),
         'aria-label': t('import.previousStep'),

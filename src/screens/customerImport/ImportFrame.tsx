@@ -17,6 +17,8 @@ interface Props {
   /** Omitted once the import is under way. */
   step?: (typeof STEPS)[number];
   error?: unknown;
+  /** Explains why the primary action is disabled. */
+  warning?: string;
   secondaryAction?: ComponentProps<typeof Button>;
   primaryAction?: ComponentProps<typeof Button>;
   scroll?: boolean;
@@ -26,6 +28,7 @@ interface Props {
 export function ImportFrame({
   step,
   error,
+  warning,
   secondaryAction,
   primaryAction,
   scroll,
@@ -78,6 +81,7 @@ export function ImportFrame({
         primaryAction && (
           <>
             {errorNotice}
+            {warning ? <Notice variant="warning" message={warning} /> : null}
             <Row wrap justify="space-between">
               {secondaryAction && (
                 <Button

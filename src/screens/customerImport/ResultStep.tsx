@@ -34,6 +34,7 @@ export function ResultStep({ result, onRestart }: Props): ReactNode {
         ListHeaderComponent={
           <Column style={styles.header}>
             <EmptyState
+              compact
               icon="check"
               title={t('import.doneTitle')}
               message={t(

@@ -1,4 +1,3 @@
-import type { ImportProgress } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/ui/Avatar';
@@ -7,10 +6,12 @@ import { CardHeader } from '../../components/ui/CardHeader';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ImportFrame } from './ImportFrame';
 
-export function SavingStep({
-  savedCount,
-  totalCount,
-}: ImportProgress): ReactNode {
+interface Props {
+  savedCount: number;
+  totalCount: number;
+}
+
+export function SavingStep({ savedCount, totalCount }: Props): ReactNode {
   const { t } = useTranslation('records');
   return (
     <ImportFrame>

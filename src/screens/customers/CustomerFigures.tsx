@@ -1,21 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import type { CustomerSummary } from '@spruceline/contract';
+import { addDays, LIMITS } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid } from '../../components/layout/Grid';
 import { StatTile } from '../../components/ui/StatTile';
 import { useIsWide } from '../../hooks/useIsWide';
+import { getMonthRange } from '../../i18n/getMonthRange';
 import { useFormat } from '../../i18n/useFormat';
 
 const UNKNOWN = '–';
+const LONGEST_REPORT_DAYS = LIMITS.reportRangeYears * 365 - 1;
 
 interface Props {
   summary: CustomerSummary | undefined;
-  onShowJobs: () => void;
+  customerId: string;
 }
 
-export function CustomerFigures({ summary, onShowJobs }: Props): ReactNode {
+export function CustomerFigures({ summary, customerId }: Props): ReactNode {
   const { t } = useTranslation('records');
-  const { formatDuration, formatPercent } = useFormat();
+  const { formatDuration, formatPercent, today } = useFormat();
+  const navigation = useNavigation();
   const month = summary?.month;
 
   return (
@@ -23,6 +28,12 @@ export function CustomerFigures({ summary, onShowJobs }: Props): ReactNode {
       <StatTile
         label={t('record.thisMonth')}
         value={month ? formatDuration(month.minutes) : UNKNOWN}
+        onPress={() =>
+          navigation.navigate('MinutesJobs', {
+            customerId,
+            ...getMonthRange(today, 0),
+          })
+        }
       />
       <StatTile
         label={t('record.tasksDone')}
@@ -41,7 +52,14 @@ export function CustomerFigures({ summary, onShowJobs }: Props): ReactNode {
       <StatTile
         label={t('card.notInvoiced')}
         value={summary?.uninvoicedJobCount ?? UNKNOWN}
-        onPress={onShowJobs}
+        onPress={() =>
+          navigation.navigate('MinutesJobs', {
+            customerId,
+            from: addDays(today, -LONGEST_REPORT_DAYS),
+            to: today,
+            invoiced: 'false',
+          })
+        }
       />
     </Grid>
   );

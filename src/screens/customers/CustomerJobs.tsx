@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Customer } from '@spruceline/contract';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layout/Row';
 import { BarRow } from '../../components/ui/BarRow';
@@ -15,19 +16,9 @@ import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 
 const STATUSES = ['pending', 'completed', 'cancelled'] as const;
-export type JobStatusFilter = (typeof STATUSES)[number];
 
-interface Props {
-  customer: Customer;
-  status: JobStatusFilter;
-  onStatusChange: (status: JobStatusFilter) => void;
-}
-
-export function CustomerJobs({
-  customer,
-  status,
-  onStatusChange,
-}: Props): ReactNode {
+export function CustomerJobs({ customer }: { customer: Customer }): ReactNode {
+  const [status, setStatus] = useState<(typeof STATUSES)[number]>('pending');
   const { t } = useTranslation(['records', 'common']);
   const { formatDuration, formatNames, formatPlannedStart } = useFormat();
   const navigation = useNavigation();
@@ -37,7 +28,7 @@ export function CustomerJobs({
     status,
     order: status === 'pending' ? 'asc' : 'desc',
   });
-  const firstSite = customer.sites.find(site => !site.archived);
+  const hasSite = customer.sites.some(site => !site.archived);
 
   return (
     <>
@@ -50,15 +41,15 @@ export function CustomerJobs({
             label: t(`jobs.filter.${value}`),
           }))}
           value={status}
-          onChange={onStatusChange}
+          onChange={setStatus}
         />
-        {customer.active && firstSite && (
+        {customer.active && hasSite && (
           <Button
             compact
             icon="plus"
             label={t('jobs.plan')}
             onPress={() =>
-              navigation.navigate('JobEdit', { siteId: firstSite.id })
+              navigation.navigate('JobEdit', { customerId: customer.id })
             }
           />
         )}
@@ -71,7 +62,7 @@ export function CustomerJobs({
           <EmptyState
             icon="calendar-days"
             title={t(`jobs.empty.${status}`)}
-            message={firstSite ? undefined : t('jobs.needsSite')}
+            message={hasSite ? undefined : t('jobs.needsSite')}
           />
         }
         renderItem={({ item: job }) => (

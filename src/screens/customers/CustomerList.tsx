@@ -30,6 +30,9 @@ import { SPACE } from '../../theme/metrics';
 
 const STATUSES = ['active', 'inactive'] as const;
 
+// Each keystroke renders every drawn card again.
+const DRAW_DISTANCES = { browsing: 250, searching: 50 };
+
 interface Props {
   selectedId: string | undefined;
   onOpen: (customerId: string) => void;
@@ -103,6 +106,7 @@ export function CustomerList({ selectedId, onOpen }: Props): ReactNode {
         data={matchesByStatus[status]}
         renderItem={renderItem}
         gap={SPACE.md}
+        drawDistance={DRAW_DISTANCES[searchText ? 'searching' : 'browsing']}
         // An empty search result is not a loading or offline state.
         query={{ isLoading: false, error: null, refetch }}
         empty={

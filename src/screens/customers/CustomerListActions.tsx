@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { IconButton } from '../../components/ui/IconButton';
@@ -9,10 +9,13 @@ import { Menu, type MenuOption } from '../../components/ui/Menu';
 import { useIsWide } from '../../hooks/useIsWide';
 import { CustomerExportDialog } from './CustomerExportDialog';
 
+const MIN_WIDTH_FOR_CHIP = 370;
+
 export function CustomerListActions(): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
   const menuAnchorRef = useRef<View>(null);
   const [overlay, setOverlay] = useState<'menu' | 'export'>();
   const closeOverlay = (): void => setOverlay(undefined);
@@ -27,7 +30,8 @@ export function CustomerListActions(): ReactNode {
     { value: 'export', icon: 'file-export', label: t('list.export') },
     { value: 'templates', icon: 'list-check', label: t('template.title') },
   ];
-  const chipCount = isWide ? options.length : 1;
+  const phoneChipCount = width < MIN_WIDTH_FOR_CHIP ? 0 : 1;
+  const chipCount = isWide ? options.length : phoneChipCount;
 
   return (
     <>

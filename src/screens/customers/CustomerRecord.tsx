@@ -14,7 +14,7 @@ import { ContactsCard } from '../contacts/ContactsCard';
 import { BillingCard } from './BillingCard';
 import { CustomerFigures } from './CustomerFigures';
 import { CustomerHistory } from './CustomerHistory';
-import { CustomerJobs, type JobStatusFilter } from './CustomerJobs';
+import { CustomerJobs } from './CustomerJobs';
 import { CustomerNotices } from './CustomerNotices';
 import { CustomerSites } from './CustomerSites';
 import { CustomerStatusActions } from './CustomerStatusActions';
@@ -33,12 +33,6 @@ export function CustomerRecord({
   const summary = useCustomerSummary(customer.id);
   const syncState = useSyncStates().get(customer.id);
   const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
-  const [jobStatus, setJobStatus] = useState<JobStatusFilter>('pending');
-
-  function showCompletedJobs(): void {
-    setJobStatus('completed');
-    setTab('jobs');
-  }
 
   const actions = (
     <>
@@ -82,7 +76,7 @@ export function CustomerRecord({
             customer={customer}
             hasSyncFailure={syncState === 'failed'}
           />
-          <CustomerFigures summary={summary} onShowJobs={showCompletedJobs} />
+          <CustomerFigures summary={summary} customerId={customer.id} />
           <ContactsCard customer={customer} />
           <SitesPreview
             customer={customer}
@@ -96,13 +90,7 @@ export function CustomerRecord({
       {tab === 'sites' && (
         <CustomerSites customer={customer} summary={summary} />
       )}
-      {tab === 'jobs' && (
-        <CustomerJobs
-          customer={customer}
-          status={jobStatus}
-          onStatusChange={setJobStatus}
-        />
-      )}
+      {tab === 'jobs' && <CustomerJobs customer={customer} />}
       {tab === 'history' && <CustomerHistory customerId={customer.id} />}
     </Screen>
   );

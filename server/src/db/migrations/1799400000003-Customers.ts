@@ -129,8 +129,7 @@ export class Customers1799400000003 extends ForwardMigration {
     CREATE TABLE import_progress (
       company_id uuid PRIMARY KEY REFERENCES companies,
       import_id uuid NOT NULL,
-      saved_count integer NOT NULL,
-      total_count integer NOT NULL
+      saved_count integer NOT NULL
     );
     ${createAdminPolicies('import_progress')}
 

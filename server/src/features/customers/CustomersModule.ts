@@ -10,6 +10,7 @@ import { CustomersService } from './CustomersService';
 import { ExportService } from './export/ExportService';
 import { ImportController } from './import/ImportController';
 import { ImportService } from './import/ImportService';
+import { ImportThread } from './import/ImportThread';
 import { SitesController } from './sites/SitesController';
 import { SitesService } from './sites/SitesService';
 import { CustomerStoreModule } from './store/CustomerStoreModule';
@@ -34,6 +35,7 @@ import { TaskTemplatesService } from './templates/TaskTemplatesService';
     CustomersService,
     ExportService,
     ImportService,
+    ImportThread,
     SitesService,
     TaskTemplatesService,
   ],

@@ -12,7 +12,7 @@ import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import { createCsvResponse, type CsvRow } from '../../../http/csvResponse';
 import { getZoneOffsets } from '../../accounts/zoneOffsets';
-import { listCustomersByIds } from '../store/customerQueries';
+import { listCustomerIds, listCustomersByIds } from '../store/customerQueries';
 
 interface RowSource {
   customer: Customer;
@@ -69,20 +69,14 @@ export class ExportService {
     separator: CsvSeparator,
   ): Promise<StreamableFile> {
     // Fixing the ids first means that a rename during the download skips or repeats no one.
-    const customers = await this.database.readAs(actor, transaction =>
-      transaction.query<{ id: string }>(
-        'SELECT id FROM customers WHERE company_id = $1 ORDER BY folded_name, id',
-        [actor.companyId],
-      ),
+    const customerIds = await this.database.readAs(actor, transaction =>
+      listCustomerIds(transaction, actor.companyId),
     );
     return createCsvResponse({
       baseName: `Customers ${getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone))}`,
       separator,
       header: Object.keys(GET_CELL_BY_HEADER),
-      rows: this.generateRows(
-        actor,
-        customers.map(customer => customer.id),
-      ),
+      rows: this.generateRows(actor, customerIds),
     });
   }
 

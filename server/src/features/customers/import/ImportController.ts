@@ -24,6 +24,7 @@ import { CurrentActor, Roles } from '../../../http/access';
 import { Responds } from '../../../http/Responds';
 import { IdParam } from '../../../http/validation';
 import { ImportService } from './ImportService';
+import { ImportThread } from './ImportThread';
 import { readUpload } from './readUpload';
 
 function AcceptsTable(): MethodDecorator {
@@ -51,7 +52,10 @@ function AcceptsTable(): MethodDecorator {
 
 @Controller('customers/import')
 export class ImportController {
-  constructor(private readonly imports: ImportService) {}
+  constructor(
+    private readonly imports: ImportService,
+    private readonly thread: ImportThread,
+  ) {}
 
   @Post()
   @Roles('admin')
@@ -76,7 +80,7 @@ export class ImportController {
   async describeColumns(
     @Req() request: FastifyRequest,
   ): Promise<ImportColumns> {
-    return this.imports.describeColumns(await readUpload(request));
+    return this.thread.describeColumns((await readUpload(request)).file);
   }
 
   @Get(':id')

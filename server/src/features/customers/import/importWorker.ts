@@ -2,10 +2,10 @@ import type {
   Customer,
   ImportColumns,
   ImportMapping,
+  ImportOutcome,
   ImportResult,
   Problem,
 } from '@spruceline/contract';
-import { chunk } from 'es-toolkit';
 import { ProblemError } from '../../../http/ProblemError';
 import {
   createWriteBatch,
@@ -15,37 +15,31 @@ import {
 import { suggestMapping } from './mapping/suggestMapping';
 import { planImport, toOutcome } from './plan/planImport';
 import { cleanCell, toSingleLine } from './rows/cellValues';
+import { parseRows } from './rows/parseRows';
 import { readTable } from './table/readTable';
 import type { Table } from './table/Table';
 
-const BATCH_SIZE = 500;
 const SAMPLE_COUNT = 3;
 const SAMPLE_LENGTH = 80;
 
 /** A thrown ProblemError would lose its class and fields between threads. */
 export type WorkerReply<Value> = { value: Value } | { problem: Problem };
 
-export interface PrepareRequest {
-  bytes: Uint8Array;
+export interface PlanRequest {
+  file: Uint8Array;
   mapping?: ImportMapping;
   companyId: string;
-  /** The company's customers. Text, so that the main thread need not parse or clone them. */
-  customersJson: string;
+  /** JSON arrays of the company's customers, which the main thread does not parse. */
+  customerPages: ArrayBuffer[];
   /** Omitted for a dry run. */
-  context?: WriteContext;
+  output?: { context: WriteContext; batches: WritableStream<WriteBatch> };
 }
 
-export interface PreparedImport {
-  result: ImportResult;
-  batches: WriteBatch[];
-}
-
-async function processTable<Value>(
-  bytes: Uint8Array,
-  process: (table: Table) => Value,
+async function toReply<Value>(
+  work: () => Promise<Value>,
 ): Promise<WorkerReply<Value>> {
   try {
-    return { value: process(await readTable(Buffer.from(bytes))) };
+    return { value: await work() };
   } catch (error) {
     if (error instanceof ProblemError) {
       return { problem: error.problem };
@@ -69,9 +63,10 @@ function listSamples(table: Table, columnIndex: number): string[] {
 }
 
 export function describeColumns(
-  bytes: Uint8Array,
+  file: Uint8Array,
 ): Promise<WorkerReply<ImportColumns>> {
-  return processTable(bytes, table => {
+  return toReply(async () => {
+    const table = await readTable(Buffer.from(file));
     if (table.rows.length === 0) {
       throw new ProblemError('import_empty');
     }
@@ -87,30 +82,33 @@ export function describeColumns(
   });
 }
 
-export function prepareImport({
-  bytes,
+export function planFile({
+  file,
   mapping,
   companyId,
-  customersJson,
-  context,
-}: PrepareRequest): Promise<WorkerReply<PreparedImport>> {
-  return processTable(bytes, table => {
-    const customers = JSON.parse(customersJson) as Customer[];
-    const { updates, result } = planImport(
-      table,
-      { id: companyId, customers },
-      mapping,
+  customerPages,
+  output,
+}: PlanRequest): Promise<WorkerReply<ImportResult>> {
+  return toReply(async () => {
+    const parsed = await readTable(Buffer.from(file)).then(table =>
+      parseRows(table, mapping),
     );
-    return context
-      ? {
-          result,
-          batches: chunk(updates, BATCH_SIZE).map(batch =>
-            createWriteBatch(batch, context),
-          ),
-        }
-      : {
-          result: { ...result, outcomes: updates.map(toOutcome) },
-          batches: [],
-        };
+    const customers = customerPages.flatMap(
+      page => JSON.parse(Buffer.from(page).toString()) as Customer[],
+    );
+    const company = { id: companyId, customers };
+    if (!output) {
+      const outcomes: ImportOutcome[] = [];
+      const result = await planImport(parsed, company, updates =>
+        outcomes.push(...updates.map(toOutcome)),
+      );
+      return { ...result, outcomes };
+    }
+    const writer = output.batches.getWriter();
+    const result = await planImport(parsed, company, updates =>
+      writer.write(createWriteBatch(updates, output.context)),
+    );
+    await writer.close();
+    return result;
   });
 }

@@ -48,6 +48,18 @@ export async function listCustomersByIds(
   return ids.flatMap(id => customersById.get(id) ?? []);
 }
 
+/** Ordered by name. */
+export async function listCustomerIds(
+  transaction: Transaction,
+  companyId: string,
+): Promise<string[]> {
+  const customers = await transaction.query<{ id: string }>(
+    'SELECT id FROM customers WHERE company_id = $1 ORDER BY folded_name, id',
+    [companyId],
+  );
+  return customers.map(customer => customer.id);
+}
+
 export async function readCustomer(
   transaction: Transaction,
   id: string,

@@ -5,6 +5,7 @@ import {
   LIMITS,
 } from '@spruceline/contract';
 import { partition, uniq } from 'es-toolkit';
+import { toNumberKey, toPlainNumber } from '../rows/cellValues';
 import type { ImportRow } from '../rows/parseRows';
 import { createRowProblem, type RowFault } from '../rows/rowProblems';
 
@@ -80,7 +81,7 @@ class GroupIndex {
     this.groups = customers.map(customer => {
       const group = createGroup(customer);
       if (customer.number !== null) {
-        this.groupsByNumber.set(customer.number.replace(/\s+/g, ' '), group);
+        this.groupsByNumber.set(customer.number, group);
       }
       return group;
     });
@@ -140,6 +141,29 @@ class GroupIndex {
   }
 }
 
+/** Gives each row the stored spelling of its number, or else the number without a format. */
+function normalizeNumbers(
+  rows: ImportRow[],
+  customers: Customer[],
+): ImportRow[] {
+  const storedNumbers = new Set(
+    customers.flatMap(customer => customer.number ?? []),
+  );
+  const storedNumbersByKey = new Map(
+    [...storedNumbers].map(number => [toNumberKey(number), number]),
+  );
+  return rows.map(row =>
+    storedNumbers.has(row.number)
+      ? row
+      : {
+          ...row,
+          number:
+            storedNumbersByKey.get(toNumberKey(row.number)) ??
+            toPlainNumber(row.number),
+        },
+  );
+}
+
 /** Matches on customer number, else on name. Numbers go first, so row order does not matter. */
 export function groupRows(
   rows: ImportRow[],
@@ -154,7 +178,7 @@ export function groupRows(
     }
   };
   const [completeRows, remainingRows] = partition(
-    rows,
+    normalizeNumbers(rows, customers),
     row => row.number !== '' && row.name !== '',
   );
   const [knownNumberRows, newNumberRows] = partition(completeRows, row =>

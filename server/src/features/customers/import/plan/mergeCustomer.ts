@@ -66,6 +66,7 @@ export function mergeCustomer(
     rows.flatMap(row => row.contacts),
     {
       createItem: () => createBlankContact(randomUUID(), customer.id),
+      identityFields: ['email', 'name', 'phone'],
       isSameRecord: isSameContact,
     },
   );
@@ -74,6 +75,7 @@ export function mergeCustomer(
     rows.flatMap(row => row.site ?? []),
     {
       createItem: () => createBlankSite(randomUUID(), customer.id),
+      identityFields: ['name', 'address'],
       isSameRecord: isSameSite,
     },
   ).map(site => ({

@@ -2,20 +2,17 @@ import { randomUUID } from 'node:crypto';
 import {
   createBlankCustomer,
   type Customer,
-  hasNameColumn,
-  type ImportMapping,
   type ImportOutcome,
   type ImportResult,
 } from '@spruceline/contract';
-import { sortBy } from 'es-toolkit';
-import { ProblemError } from '../../../../http/ProblemError';
+import { chunk, sortBy } from 'es-toolkit';
 import { diffCustomer } from '../../store/diffCustomer';
 import type { CustomerUpdate } from '../../store/writeBatch';
-import { suggestMapping } from '../mapping/suggestMapping';
-import { parseRows } from '../rows/parseRows';
-import type { Table } from '../table/Table';
-import { groupRows } from './groupRows';
+import type { ParsedRows } from '../rows/parseRows';
+import { groupRows, type RowGroup } from './groupRows';
 import { mergeCustomer } from './mergeCustomer';
+
+const BATCH_SIZE = 250;
 
 interface PlannedUpdate extends CustomerUpdate {
   rowNumbers: number[];
@@ -37,50 +34,49 @@ export function toOutcome({
   };
 }
 
-/** Works out what importing `table` changes. Reads and writes nothing. */
-export function planImport(
-  table: Table,
-  company: { id: string; customers: Customer[] },
-  mapping: ImportMapping = suggestMapping(table.header.cells),
-): { updates: PlannedUpdate[]; result: ImportResult } {
-  if (!hasNameColumn(mapping.slice(0, table.header.cells.length))) {
-    throw new ProblemError('import_no_name_column');
-  }
-  const parsed = parseRows(table, mapping);
-  const { groups, problems } = groupRows(parsed.rows, company.customers);
-  const createdAt = new Date().toISOString();
-  const updates = groups.flatMap((group): PlannedUpdate[] => {
-    const before = group.existing;
-    const rows = sortBy(group.rows, ['rowNumber']);
-    const after = mergeCustomer(
-      before ??
-        createBlankCustomer({
-          id: randomUUID(),
-          companyId: company.id,
-          createdAt,
-        }),
-      { ...group, rows },
-    );
-    const differences = diffCustomer(before, after);
-    return differences.length > 0
-      ? [
-          {
-            before,
-            after,
-            differences,
-            rowNumbers: rows.map(row => row.rowNumber),
-          },
-        ]
-      : [];
-  });
-  const created = updates.filter(update => update.before === null).length;
+function planUpdate(group: RowGroup, companyId: string): PlannedUpdate {
+  const before = group.existing;
+  const rows = sortBy(group.rows, ['rowNumber']);
+  const after = mergeCustomer(
+    before ??
+      createBlankCustomer({
+        id: randomUUID(),
+        companyId,
+        createdAt: new Date().toISOString(),
+      }),
+    { ...group, rows },
+  );
   return {
-    updates: sortBy(updates, [update => update.rowNumbers[0]]),
-    result: {
-      created,
-      updated: updates.length - created,
-      unchanged: groups.length - updates.length,
-      problems: sortBy([...parsed.problems, ...problems], ['row']),
-    },
+    before,
+    after,
+    differences: diffCustomer(before, after),
+    rowNumbers: rows.map(row => row.rowNumber),
+  };
+}
+
+/** Passes what `parsed` changes to `consumeUpdates` in batches, so that few are in memory at once. */
+export async function planImport(
+  parsed: ParsedRows,
+  company: { id: string; customers: Customer[] },
+  consumeUpdates: (updates: PlannedUpdate[]) => unknown,
+): Promise<ImportResult> {
+  const { groups, problems } = groupRows(parsed.rows, company.customers);
+  const counts = { created: 0, updated: 0 };
+  for (const batch of chunk(
+    sortBy(groups, [group => group.rows[0]?.rowNumber]),
+    BATCH_SIZE,
+  )) {
+    const updates = batch
+      .map(group => planUpdate(group, company.id))
+      .filter(update => update.differences.length > 0);
+    for (const { before } of updates) {
+      counts[before ? 'updated' : 'created'] += 1;
+    }
+    await consumeUpdates(updates);
+  }
+  return {
+    ...counts,
+    unchanged: groups.length - counts.created - counts.updated,
+    problems: sortBy([...parsed.problems, ...problems], ['row']),
   };
 }

@@ -1,4 +1,5 @@
 import { foldText } from '@spruceline/contract';
+import { partition } from 'es-toolkit';
 import { unescapeSpreadsheetText } from '../../../../http/spreadsheetText';
 import type { AddressPart } from '../mapping/describeHeader';
 
@@ -15,6 +16,7 @@ function normalizeText(text: string): string {
   return text
     .normalize()
     .replace(INVISIBLE_CHARACTERS, '')
+    .replaceAll('\u00a0', ' ')
     .replace(/\r\n?/g, '\n')
     .trim();
 }
@@ -71,8 +73,14 @@ export function splitEmails(text: string): string[] {
 
 /** Returns NaN for text that is not a decimal number. */
 export function parseDecimal(text: string): number {
-  const normalized = text.replace(',', '.').replace('−', '-').replace(/°$/, '');
-  return /^[+-]?\d*\.?\d+(?:e-\d+)?$/i.test(normalized)
+  const normalized = text
+    .normalize('NFKC')
+    .replace(',', '.')
+    .replace('−', '-')
+    .replace(/°$/, '')
+    // Accounting formats write a negative number as (1.5) or 1.5-.
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
+  return /^[+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[+-]?\d+)?$/i.test(normalized)
     ? Number(normalized)
     : NaN;
 }
@@ -86,9 +94,35 @@ export function parseBoolean(text: string): boolean | undefined {
   return FALSE_WORD.test(word) ? false : undefined;
 }
 
-/** True for text such as 4.93056E+11, which Excel writes for a long number. */
+const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?e\+(\d+)$/i;
+
+/** True for text such as 4.93056E+11, which has lost the last digits of the number. */
 export function isRoundedNumber(text: string): boolean {
-  return /^\d(?:[.,]\d+)?e\+\d+$/i.test(text);
+  const [, decimals = '', exponent = '0'] =
+    SCIENTIFIC_NOTATION.exec(text) ?? [];
+  return decimals.length < Number(exponent);
+}
+
+/** Undoes a number format on a customer number: 1042.0 and 1.042E+03 become 1042. */
+export function toPlainNumber(text: string): string {
+  const normalized = text.normalize('NFKC');
+  return SCIENTIFIC_NOTATION.test(normalized)
+    ? String(parseDecimal(normalized))
+    : normalized.replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+/** Thousands separators may be part of a firm's numbering, so they are stored but not compared. */
+export function toNumberKey(text: string): string {
+  const number = toPlainNumber(toSingleLine(text));
+  return /^[1-9]\d{0,2}(?:[.,' ]\d{3})+$/.test(number)
+    ? number.replace(/\D/g, '')
+    : number;
+}
+
+export function isSpreadsheetError(text: string): boolean {
+  return /^#(?:NAME\?|(?:REF|VALUE|ERROR|NUM|DIV\/0|WERT|BEZUG)!|#{3,})$/.test(
+    text,
+  );
 }
 
 interface AddressCell {
@@ -96,8 +130,13 @@ interface AddressCell {
   addressPart?: AddressPart;
 }
 
-/** Keeps the column order: "Hauptstr. 5, 10115 Berlin" and "5 Main St, Austin, TX 78701". */
-export function joinAddress(cells: AddressCell[]): string {
+/** Puts the street first and else keeps the column order: "5 Main St, Austin, TX 78701". */
+export function joinAddress(unorderedCells: AddressCell[]): string {
+  const cells = partition(
+    unorderedCells,
+    ({ addressPart }) =>
+      !['postcode', 'city', 'region'].includes(addressPart ?? ''),
+  ).flat();
   const getPart = (index: number): AddressPart | undefined =>
     cells[index]?.addressPart;
   const leadsNextCell = (index: number): boolean =>

@@ -4,6 +4,7 @@ import {
   customerFieldsSchema,
   foldText,
   hasContactDetails,
+  hasNameColumn,
   type ImportField,
   type ImportMapping,
   type ImportProblem,
@@ -14,9 +15,12 @@ import {
   toFieldErrors,
 } from '@spruceline/contract';
 import * as z from 'zod';
+import { ProblemError } from '../../../../http/ProblemError';
+import { suggestMapping } from '../mapping/suggestMapping';
 import type { SheetRow, Table } from '../table/Table';
 import {
   isRoundedNumber,
+  isSpreadsheetError,
   omitPlaceholder,
   parseBoolean,
   parseDecimal,
@@ -44,8 +48,15 @@ export interface ImportRow {
   site?: SiteEntry;
 }
 
-const SUMMARY_NAME =
-  /^(?:(?:grand |sub)?totals?|(?:gesamt)?summe|gesamt)(?::? ?\d.*|:)?$|^\(?\d+ (?:rows?|records?|customers?|clients?)\b|^(?:exported|generated|printed) (?:on|at|by)\b/;
+const MAX_EMAILS_PER_ROW = 20;
+
+const SUMMARY_NAME_PATTERNS = [
+  /^(?:(?:grand |sub)?totals?|(?:gesamt)?summe|gesamt):?[ \d]*$/,
+  /^\(?\d+ (?:rows?|records?|customers?|clients?)(?: affected)?\)?$/,
+  /^(?:exported|generated|printed) (?:on|at|by)\b/,
+  // A ruler, such as -----.
+  /^[-=_*~]*$/,
+];
 
 const {
   name: optionalNameSchema,
@@ -63,7 +74,7 @@ const rowTextsSchema = z.object({
   notes,
   contactName: optionalNameSchema,
   contactRole: role,
-  contactEmail: z.array(email),
+  contactEmail: z.array(email).max(MAX_EMAILS_PER_ROW),
   phone,
   siteName: optionalNameSchema,
   siteAddress: siteFieldsSchema.shape.address,
@@ -102,6 +113,9 @@ function findSchemaFault(texts: RowTexts): RowFault | undefined {
   if (!error) {
     return undefined;
   }
+  if (error.code === 'too_many') {
+    return { code: 'too_long', field: 'contactEmail' };
+  }
   const [field, index] = error.field.split('.') as [
     keyof RowTexts & ImportField,
     string?,
@@ -118,6 +132,11 @@ function findSchemaFault(texts: RowTexts): RowFault | undefined {
 }
 
 function findValueFault(texts: RowTexts): RowFault | undefined {
+  for (const [field, value] of Object.entries(texts)) {
+    if (typeof value === 'string' && isSpreadsheetError(value)) {
+      return { code: 'invalid_value', field: field as ImportField, value };
+    }
+  }
   for (const field of ['number', 'phone'] as const) {
     if (isRoundedNumber(texts[field])) {
       return { code: 'rounded_number', field, value: texts[field] };
@@ -151,10 +170,15 @@ function findLayoutFault(
     return { code: 'extra_cells', value: extraCell };
   }
   const hasDetails =
-    texts.contactName || texts.contactEmail.length > 0 || texts.siteAddress;
-  return !hasDetails && SUMMARY_NAME.test(foldText(texts.name))
-    ? { code: 'summary_row' }
-    : undefined;
+    texts.id ||
+    texts.contactName ||
+    texts.contactEmail.length > 0 ||
+    texts.siteAddress;
+  const isSummary =
+    !hasDetails &&
+    texts.name !== '' &&
+    SUMMARY_NAME_PATTERNS.some(pattern => pattern.test(foldText(texts.name)));
+  return isSummary ? { code: 'summary_row' } : undefined;
 }
 
 function toSiteEntry(texts: RowTexts): SiteEntry | undefined {
@@ -196,11 +220,19 @@ function toImportRow(rowNumber: number, texts: RowTexts): ImportRow {
   };
 }
 
-/** Every row of `table` ends up in exactly one of `rows` and `problems`. */
+/** Every row of a table is in exactly one of these lists. */
+export interface ParsedRows {
+  rows: ImportRow[];
+  problems: ImportProblem[];
+}
+
 export function parseRows(
   table: Table,
-  mapping: ImportMapping,
-): { rows: ImportRow[]; problems: ImportProblem[] } {
+  mapping: ImportMapping = suggestMapping(table.header.cells),
+): ParsedRows {
+  if (!hasNameColumn(mapping.slice(0, table.header.cells.length))) {
+    throw new ProblemError('import_no_name_column');
+  }
   const reader = new RowReader(table.header.cells, mapping);
   const rows: ImportRow[] = [];
   const problems = table.otherSheets.map(sheet =>

@@ -101,7 +101,14 @@ function parseAllRows(text: string, delimiter: string): SheetRow[] {
 }
 
 export function readCsv(bytes: Buffer): Table {
-  const encoding = chardet.detect(bytes) ?? '';
+  // chardet is slow, so it gets a sample that includes the first byte outside ASCII.
+  const sampleStart = Math.max(
+    0,
+    bytes.findIndex(byte => byte > 0x7f) - SAMPLE_LENGTH / 2,
+  );
+  const encoding =
+    chardet.detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH)) ??
+    '';
   if (!iconv.encodingExists(encoding)) {
     throw new ProblemError('import_not_a_table');
   }
