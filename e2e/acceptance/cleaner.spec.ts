@@ -17,7 +17,7 @@ import { expect, test } from '../support/fixtures';
 test('4. Starting a job with GPS on', async ({ company, openApp }) => {
   const job = await planJob(company);
   const page = await openApp(company.cleanerA, { gps: company.customerX.site });
-  await page.getByRole('button', { name: 'Harbour House' }).click();
+  await page.getByRole('button', { name: /^Harbour House/ }).click();
   await pressStart(page);
 
   await expect(page.getByRole('main').getByText('In progress')).toBeVisible();
@@ -56,7 +56,7 @@ test('5. GPS permission denied', async ({ company, openApp }) => {
 test('6. Airplane mode', async ({ company, openApp }) => {
   const job = await planJob(company);
   const page = await openApp(company.cleanerA, { gps: company.customerX.site });
-  const jobCard = page.getByRole('button', { name: 'Harbour House' });
+  const jobCard = page.getByRole('button', { name: /^Harbour House/ });
   await jobCard.waitFor();
 
   await page.context().setOffline(true);

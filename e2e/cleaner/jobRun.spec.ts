@@ -15,7 +15,7 @@ test('Today follows an assignment and a cancellation without a refresh', async (
 }) => {
   const page = await openApp(company.cleanerA);
   await expect(page.getByText('No jobs today')).toBeVisible();
-  const jobCard = page.getByRole('button', { name: 'Harbour House' });
+  const jobCard = page.getByRole('button', { name: /^Harbour House/ });
 
   const job = await planJob(company);
   await expect(jobCard).toContainText('Scheduled');
@@ -125,7 +125,7 @@ test("a start 50 minutes after the last fix does not get that fix's address", as
   await planJob(company);
   const secondJob = await planJob(company, { customer: company.customerY });
   const page = await openApp(company.cleanerA, { gps: company.customerX.site });
-  await page.getByRole('button', { name: 'Harbour House' }).click();
+  await page.getByRole('button', { name: /^Harbour House/ }).click();
   await pressStart(page);
   await expect(page.getByText(/^Started .* 12 Quay Street$/)).toBeVisible();
   await pressButton(page, 'Back');
@@ -149,7 +149,7 @@ test('History opens the report of a completed job', async ({
 }) => {
   await createCompletedJob(company);
   const page = await openApp(company.cleanerA, { path: 'history' });
-  await page.getByRole('button', { name: 'Harbour House' }).click();
+  await page.getByRole('button', { name: /^Harbour House/ }).click();
 
   await expect(
     page.getByRole('button', { name: 'Share as PDF' }),
