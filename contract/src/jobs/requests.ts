@@ -153,6 +153,7 @@ export const changeTasksResultSchema = z.object({
   /** A copy older than this revision misses changes that `tasks` omits. */
   previousRevision: z.number(),
   revision: z.number(),
+  lastEntryAt: instantSchema.nullable(),
 });
 export type ChangeTasksResult = z.infer<typeof changeTasksResultSchema>;
 

@@ -76,7 +76,13 @@ export class TaskChangeService {
       const tasks = [...batch.tasksById.values()].map(task =>
         redactTask(task, actor),
       );
-      return { refused: batch.refused, tasks, previousRevision, revision };
+      return {
+        refused: batch.refused,
+        tasks,
+        previousRevision,
+        revision,
+        lastEntryAt: state.lastEntryAt,
+      };
     });
   }
 }
