@@ -69,7 +69,7 @@ test('the pages in German with a long site name', async ({
 
 test('Live between visits', async ({ demo, openApp }) => {
   const page = await openApp(demo.customer, {
-    path: `live?site=${demo.signedJob.siteId}`,
+    path: `live?site=${demo.scheduledJob.siteId}`,
   });
   await expect(page.getByText('Time on site')).toBeVisible();
   await captureScreen(page, 'portal/live-idle', { viewports: ['desktop'] });

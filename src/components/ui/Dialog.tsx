@@ -30,10 +30,7 @@ export function Dialog({
   }
   return (
     <Overlay label={title} onClose={onClose} style={styles.layer}>
-      {/* A browser drops the dialog role while a picker is open above it. */}
       <View
-        role="region"
-        aria-label={title}
         style={[
           styles.dialog,
           { backgroundColor: colors.card, borderColor: colors.hairline },

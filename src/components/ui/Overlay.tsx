@@ -1,4 +1,10 @@
-import type { ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +16,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
+
+/** Lets a picker hide the dialog under it from screen readers. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface Props {
   label: string;
@@ -33,12 +42,20 @@ export function Overlay({
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(CoverContext);
+  useLayoutEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
@@ -49,7 +66,7 @@ export function Overlay({
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, { paddingTop: insets.top }, style]}>
-          {children}
+          <CoverContext value={setIsCovered}>{children}</CoverContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

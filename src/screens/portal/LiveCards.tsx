@@ -1,15 +1,12 @@
 import type { LiveOverview } from '@spruceline/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/layout/Column';
 import { Grid } from '../../components/layout/Grid';
 import { LatestVisitCard } from '../../components/portal/LatestVisitCard';
 import { PlanChartCard } from '../../components/portal/PlanChartCard';
 import { RunningJobCard } from '../../components/portal/RunningJobCard';
 import { VisitRow } from '../../components/portal/VisitRow';
-import { BarRow } from '../../components/ui/BarRow';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import { useOpenJob } from './useOpenJob';
 import { VisitsSection } from './VisitsSection';
 
@@ -22,21 +19,18 @@ interface Props {
   /** The approximate width available, divided by the font scale. */
   width: number;
   /** Shown under the current jobs. */
-  feedPreview?: ReactNode;
+  children?: ReactNode;
 }
 
 export function LiveCards({
   overview,
   siteId,
   width,
-  feedPreview,
+  children,
 }: Props): ReactNode {
-  const { t } = useTranslation('portal');
   const gap = useIsWide() ? 'lg' : 'md';
   const openJob = useOpenJob();
-  const openTab = useOpenTab();
-  const { running, pending, completed, lastMissed, openIrregularityCount } =
-    overview;
+  const { running, pending, completed, lastMissed } = overview;
   const maxRowCount = running.length > 0 ? 2 : 3;
   return (
     <Column gap={gap}>
@@ -54,16 +48,7 @@ export function LiveCards({
       {running.length === 0 && completed[0] && (
         <LatestVisitCard job={completed[0]} onOpenJob={openJob} />
       )}
-      {openIrregularityCount > 0 && (
-        <BarRow
-          title={t('irregularities.openCount', {
-            count: openIrregularityCount,
-          })}
-          color="caution"
-          onPress={() => openTab('PortalIrregularities', { site: siteId })}
-        />
-      )}
-      {feedPreview}
+      {children}
       <Grid gap={gap} columnCount={width >= 2 * MIN_SECTION_WIDTH ? 2 : 1}>
         <VisitsSection
           status="pending"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
 import { QueryState } from '../../components/ui/QueryState';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -54,6 +55,19 @@ export function LiveScreen({
       onChange={site => navigation.setParams({ site })}
     />
   );
+  const openCount = overview?.openIrregularityCount ?? 0;
+  const irregularitiesButton = openCount > 0 && (
+    <Button
+      compact
+      variant="outline"
+      icon="triangle-exclamation"
+      iconColor="caution"
+      label={t('irregularities.openCount', { count: openCount })}
+      onPress={() =>
+        navigation.navigate('PortalIrregularities', { site: filter.siteId })
+      }
+    />
+  );
   const cards = (
     <QueryState
       query={{ isLoading, error, refetch }}
@@ -69,10 +83,14 @@ export function LiveScreen({
               ? Math.min(width, SIZE.maxContent) * CARDS_WIDTH_RATIO
               : width) / fontScale
           }
-          feedPreview={
-            !isWide && <FeedPreview filter={filter} showsSite={showsSite} />
-          }
-        />
+        >
+          {!isWide && (
+            <>
+              {irregularitiesButton}
+              <FeedPreview filter={filter} showsSite={showsSite} />
+            </>
+          )}
+        </LiveCards>
       )}
     </QueryState>
   );
@@ -98,7 +116,12 @@ export function LiveScreen({
       title={title}
       subtitle={subtitle}
       pageTitle={null}
-      actions={siteFilter}
+      actions={
+        <>
+          {irregularitiesButton}
+          {siteFilter}
+        </>
+      }
       scroll={false}
     >
       <Row align="stretch" style={styles.fill}>
