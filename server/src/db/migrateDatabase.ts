@@ -7,6 +7,12 @@ import { Jobs1799400000004 } from './migrations/1799400000004-Jobs';
 import { Feed1799400000005 } from './migrations/1799400000005-Feed';
 import { runWithSchemaLock } from './schemaLock';
 
+// Default privileges would name the current login, and a dump that contains
+// them cannot be restored by another one.
+const TABLE_GRANTS = `
+  GRANT SELECT, INSERT, UPDATE, DELETE ON ALL TABLES IN SCHEMA public TO pg_database_owner;
+  REVOKE ALL ON migrations FROM pg_database_owner`;
+
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const dataSource = new DataSource({
     type: 'postgres',
@@ -21,10 +27,11 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       Feed1799400000005,
     ],
   });
-  await runWithSchemaLock(databaseUrl, async () => {
+  await runWithSchemaLock(databaseUrl, async client => {
     await dataSource.initialize();
     try {
       await dataSource.runMigrations({ transaction: 'all' });
+      await client.query(TABLE_GRANTS);
     } finally {
       await dataSource.destroy();
     }

@@ -3,9 +3,6 @@ import { ForwardMigration } from './ForwardMigration';
 export class ActorContext1799400000001 extends ForwardMigration {
   readonly name = 'ActorContext1799400000001';
   protected readonly sql = `
-    ALTER DEFAULT PRIVILEGES IN SCHEMA public
-      GRANT SELECT, INSERT, UPDATE, DELETE ON TABLES TO pg_database_owner;
-
     CREATE FUNCTION actor_role() RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
       RETURN current_setting('actor.role', true);
     CREATE FUNCTION actor_user_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
