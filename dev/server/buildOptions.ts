@@ -10,6 +10,7 @@ export function createServerBuildOptions(
   return {
     ...serverConfig,
     input: { ...(serverConfig.input as object), main: resolve(entryPath) },
-    output: { ...serverConfig.output, dir: outputDirectory },
+    // Cleaning on a rebuild would delete the files of a server that is starting.
+    output: { ...serverConfig.output, dir: outputDirectory, cleanDir: false },
   };
 }

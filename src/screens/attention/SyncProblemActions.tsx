@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { SyncProblem } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { SyncBadge } from '../../components/ui/SyncBadge';
 import { useProblemActions } from '../../data/office/useSyncProblems';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSaveAction } from '../../hooks/useSaveAction';
 
 interface Props {
@@ -21,6 +23,8 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
   const { applyRemedy, dismissProblem, isRemedyPending } =
     useProblemActions(problem);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isWide = useIsWide();
+  const buttonStyle = !isWide && styles.phoneButton;
   const { remedy, job } = problem;
   return (
     <Row wrap>
@@ -30,6 +34,7 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
         remedy !== 'retry_on_device' && (
           <Button
             compact
+            style={!isWide && styles.phoneRemedy}
             label={t(`problem.action.${remedy}`)}
             onPress={() =>
               remedy === 'renew_subscription'
@@ -42,6 +47,7 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
         <Button
           compact
           variant="outline"
+          style={buttonStyle}
           label={t('openJob')}
           onPress={() => navigation.navigate('Report', { jobId: job.id })}
         />
@@ -50,6 +56,7 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
         <Button
           compact
           variant="outline"
+          style={buttonStyle}
           label={t('problem.dismiss')}
           onPress={() => setIsConfirming(true)}
         />
@@ -70,3 +77,8 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  phoneRemedy: { width: '100%' },
+  phoneButton: { flexGrow: 1 },
+});

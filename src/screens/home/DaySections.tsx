@@ -1,4 +1,4 @@
-import { type Dashboard, LIMITS } from '@spruceline/contract';
+import { type Dashboard, getEarliestOpenDate } from '@spruceline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -7,9 +7,10 @@ import { TodayJobRow } from '../../components/office/TodayJobRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { SectionLink } from '../../components/ui/SectionLink';
-import { useJobList } from '../../data/jobs/useJobList';
+import { useAllJobs } from '../../data/planning/useAllJobs';
 import { useNow } from '../../hooks/useNow';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useFormat } from '../../i18n/useFormat';
 
 const MAX_ROW_COUNTS = { in_progress: 8, scheduled: 3, completed: 3 };
 
@@ -22,17 +23,14 @@ export function DaySections({
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const now = useNow();
-  const { items: jobs } = useJobList({
-    from: date,
-    to: date,
-    order: 'asc',
-    limit: LIMITS.pageSize,
-  });
+  const { today, zoneOffsets } = useFormat();
+  const from = getEarliestOpenDate(now, zoneOffsets);
+  const { items: jobs } = useAllJobs({ from, to: today });
   const jobsByStatus = {
     in_progress: orderBy(runningJobs, ['startedAt'], ['asc']),
     scheduled: jobs.filter(job => job.status === 'scheduled'),
     completed: orderBy(
-      jobs.filter(job => job.status === 'completed'),
+      jobs.filter(job => job.status === 'completed' && job.date === today),
       ['finishedAt'],
       ['desc'],
     ),

@@ -1,9 +1,9 @@
 import { type MinutesQuery, toSafeFileName } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SeparatorField } from '../../components/form/SeparatorField';
 import { BarRow } from '../../components/ui/BarRow';
 import { Button } from '../../components/ui/Button';
-import { ChoiceChips } from '../../components/ui/ChoiceChips';
 import { Dialog } from '../../components/ui/Dialog';
 import { Notice } from '../../components/ui/Notice';
 import { useShareDownload } from '../../data/core/useShareDownload';
@@ -14,7 +14,6 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useFilterLabels } from './useFilterLabels';
 
 const EXPORT_KINDS = ['minutes', 'jobs', 'timesheet'] as const;
-const SEPARATORS = ['comma', 'semicolon'] as const;
 
 interface Props {
   filter: MinutesQuery;
@@ -93,16 +92,7 @@ export function ExportButton({ filter, disabled }: Props): ReactNode {
         {download.isError && (
           <Notice variant="error" message={getErrorMessage(download.error)} />
         )}
-        <ChoiceChips
-          label={t('export.separator')}
-          hint={t('export.separatorHint')}
-          options={SEPARATORS.map(value => ({
-            value,
-            label: t(`export.${value}`),
-          }))}
-          value={separator}
-          onChange={setSeparator}
-        />
+        <SeparatorField value={separator} onChange={setSeparator} />
       </Dialog>
     </>
   );

@@ -67,6 +67,19 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
         />
         <Select
           compact
+          icon={isWide ? 'file-invoice' : undefined}
+          style={fieldStyle}
+          label={t('filter.invoicing')}
+          options={[
+            { value: undefined, label: t('filter.allJobs') },
+            { value: false, label: t('notInvoiced') },
+            { value: true, label: t('invoiced') },
+          ]}
+          value={filter.invoiced}
+          onChange={invoiced => onChange({ invoiced: invoiced?.toString() })}
+        />
+        <Select
+          compact
           icon={isWide ? 'address-book' : undefined}
           style={fieldStyle}
           label={t('filter.customer')}
@@ -83,25 +96,12 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
           value={filter.workerId}
           onChange={workerId => onChange({ workerId })}
         />
-        <Select
-          compact
-          icon={isWide ? 'file-invoice' : undefined}
-          style={fieldStyle}
-          label={t('filter.invoicing')}
-          options={[
-            { value: undefined, label: t('filter.allJobs') },
-            { value: false, label: t('notInvoiced') },
-            { value: true, label: t('invoiced') },
-          ]}
-          value={filter.invoiced}
-          onChange={invoiced => onChange({ invoiced: invoiced?.toString() })}
-        />
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
+  field: { flexGrow: 1, minWidth: '33%', maxWidth: '100%' },
   wideField: { flex: 1 },
 });

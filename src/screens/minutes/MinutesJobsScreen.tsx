@@ -1,5 +1,5 @@
 import { LIMITS } from '@spruceline/contract';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
@@ -7,6 +7,7 @@ import { MinutesJobRow } from '../../components/minutes/MinutesJobRow';
 import { MinutesTiles } from '../../components/minutes/MinutesTiles';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
+import { useLoadAllPages } from '../../data/core/useLoadAllPages';
 import { useJobList } from '../../data/jobs/useJobList';
 import { useMinutesReport } from '../../data/office/useMinutesReport';
 import { joinParts } from '../../i18n/joinParts';
@@ -32,14 +33,10 @@ export function MinutesJobsScreen({
     status: 'completed',
     limit: LIMITS.pageSize,
   });
-  const { items: jobs, hasMore, isLoadingMore, error, loadMore } = list;
+  const { items: jobs, hasMore } = list;
 
   // "Mark all" acts on the listed jobs only, so a customer's list is loaded whole.
-  useEffect(() => {
-    if (customerId && hasMore && !isLoadingMore && !error) {
-      loadMore();
-    }
-  }, [customerId, hasMore, isLoadingMore, error, loadMore, jobs]);
+  useLoadAllPages(list, customerId !== undefined);
 
   return (
     <Screen
