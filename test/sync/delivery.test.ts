@@ -82,6 +82,22 @@ test('a tick that is resent after its untick leaves the task not done', async ()
   expect((await readServerJob()).tasks[0].done).toBe(false);
 });
 
+test("a tick that is undone in the same request still counts as the job's last entry", async () => {
+  const { phone, job, actions, taskIds, readServerJob } =
+    await createSyncFixture(server);
+  phone.userSync.liveFeed.setEnabled(false);
+  actions.startJob();
+  await phone.waitUntilDrained();
+
+  actions.setTaskDone(taskIds[0], true);
+  actions.setTaskDone(taskIds[0], false);
+  await phone.waitUntilDrained();
+
+  const { lastEntryAt, startedAt } = await readServerJob();
+  expect(lastEntryAt).not.toBe(startedAt);
+  expect(phone.getJob(job.id)!.lastEntryAt).toBe(lastEntryAt);
+});
+
 test.each(['unavailable', 'internal_error', 'too_many_requests'] as const)(
   'ticks and the finish wait for a start that gets %s',
   async problem => {

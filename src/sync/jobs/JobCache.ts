@@ -67,10 +67,10 @@ export class JobCache {
 
   /** Returns false if the cached job is too old for `result` to be merged. */
   storeTaskChanges(jobId: string, result: ChangeTasksResult): boolean {
-    const { tasks, previousRevision, revision } = result;
+    const { tasks, lastEntryAt, previousRevision, revision } = result;
     this.updateDetail(jobId, job =>
       job && job.revision >= previousRevision && job.revision < revision
-        ? { ...mergeTasks(job, tasks), revision }
+        ? { ...mergeTasks(job, tasks), lastEntryAt, revision }
         : job,
     );
     this.copyDetailToLists(jobId);
