@@ -13,9 +13,6 @@ export const PROBLEMS = {
 };
 
 export type ProblemCode = keyof typeof PROBLEMS;
-export type CommonProblemCode = keyof typeof COMMON_PROBLEMS;
-export type AccountProblemCode = keyof typeof ACCOUNT_PROBLEMS;
-export type CustomerProblemCode = keyof typeof CUSTOMER_PROBLEMS;
 export type JobProblemCode = keyof typeof JOB_PROBLEMS;
 
 /** The body of an `application/problem+json` response. */
