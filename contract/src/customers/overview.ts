@@ -5,7 +5,6 @@ const scheduleSchema = z.object({
   hasRunningJob: z.boolean(),
   nextJobDate: dateSchema.nullable(),
 });
-export type ScheduleSummary = z.infer<typeof scheduleSchema>;
 
 const customerActivitySchema = scheduleSchema.extend({
   customerId: idSchema,

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Customer } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsForm } from '../../components/account/SettingsForm';
 import { DuplicatesDialog } from '../../components/customers/DuplicatesDialog';
 import { FormSection } from '../../components/customers/FormSection';
+import { LongForm } from '../../components/customers/LongForm';
 import { PhoneField } from '../../components/customers/PhoneField';
 import { bindTextField } from '../../components/form/bindField';
 import { Grid } from '../../components/layout/Grid';
@@ -28,10 +28,7 @@ export function CustomerForm({ customer, onSaved }: Props): ReactNode {
   );
 
   return (
-    <SettingsForm
-      form={form}
-      title={t(customer ? 'record.edit' : 'form.newTitle')}
-    >
+    <LongForm form={form} title={t(customer ? 'record.edit' : 'form.newTitle')}>
       <Grid columnCount={columnCount} gap="lg">
         <TextField
           label={t('field.name')}
@@ -97,6 +94,6 @@ export function CustomerForm({ customer, onSaved }: Props): ReactNode {
           }}
         />
       )}
-    </SettingsForm>
+    </LongForm>
   );
 }

@@ -2,7 +2,7 @@ import type { Customer, Site } from '@spruceline/contract';
 import { useFormik } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsForm } from '../../components/account/SettingsForm';
+import { LongForm } from '../../components/customers/LongForm';
 import { bindTextField } from '../../components/form/bindField';
 import { useValidator } from '../../components/form/useValidator';
 import { TextField } from '../../components/ui/TextField';
@@ -67,7 +67,7 @@ export function SiteForm({
   );
 
   return (
-    <SettingsForm form={form} title={t(site ? 'site.edit' : 'site.newTitle')}>
+    <LongForm form={form} title={t(site ? 'site.edit' : 'site.newTitle')}>
       {showsAreasFirst && areasSection}
       <TextField
         label={t('field.siteName')}
@@ -83,6 +83,6 @@ export function SiteForm({
         hint={t('site.accessHint')}
         {...bindTextField(form, 'accessNotes')}
       />
-    </SettingsForm>
+    </LongForm>
   );
 }

@@ -6,6 +6,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ProblemError } from '../../../http/ProblemError';
+import { readMultipart } from '../../../http/readMultipart';
 import { parseInput } from '../../../http/validation';
 
 export interface ImportUpload {
@@ -18,37 +19,23 @@ const uploadSchema = z.object({
   mapping: importMappingSchema.optional(),
 });
 
-async function readParts(
-  request: FastifyRequest,
-): Promise<{ file?: Buffer; mapping?: unknown }> {
-  const parts: { file?: Buffer; mapping?: unknown } = {};
-  for await (const part of request.parts({
-    limits: { fileSize: LIMITS.importBytes },
-  })) {
-    if (part.type === 'file') {
-      parts.file = await part.toBuffer();
-    } else if (part.fieldname === 'mapping') {
-      // The multipart parser has already parsed a part of type application/json.
-      parts.mapping =
-        typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
-    }
+/** A part of type application/json arrives already parsed. */
+function parseMapping(part: unknown): unknown {
+  try {
+    return typeof part === 'string' ? JSON.parse(part) : part;
+  } catch {
+    throw new ProblemError('malformed_request', {
+      detail: '`mapping` is not valid JSON.',
+    });
   }
-  return parts;
 }
 
 export async function readUpload(
   request: FastifyRequest,
 ): Promise<ImportUpload> {
-  if (!request.isMultipart()) {
-    throw new ProblemError('unsupported_media_type');
-  }
-  const parts = await readParts(request).catch((cause: unknown) => {
-    const isTooLarge =
-      cause instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    throw new ProblemError(
-      isTooLarge ? 'import_too_large' : 'malformed_request',
-      { cause },
-    );
+  const { file, mapping } = await readMultipart(request, {
+    maxFileBytes: LIMITS.importBytes,
+    tooLargeCode: 'import_too_large',
   });
-  return parseInput(uploadSchema, parts);
+  return parseInput(uploadSchema, { file, mapping: parseMapping(mapping) });
 }
