@@ -22,6 +22,8 @@ const SHARED_MODULE_PATH =
 const codeSplitting = {
   groups: [
     { name: 'start', tags: ['$initial' as const], priority: 1 },
+    // Paper and the navigator each bring a version of it; together they compress to little more than one.
+    { name: 'color', test: /node_modules.color(-\w+)?\b/, priority: 2 },
     { name: 'kit', test: SHARED_MODULE_PATH, minShareCount: 2 },
   ],
 };

@@ -1,5 +1,5 @@
 import type { LiveOverview } from '@spruceline/contract';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Column } from '../../components/layout/Column';
 import { Grid } from '../../components/layout/Grid';
 import { LatestVisitCard } from '../../components/portal/LatestVisitCard';
@@ -32,6 +32,8 @@ export function LiveCards({
   const openJob = useOpenJob();
   const { running, pending, completed, lastMissed } = overview;
   const maxRowCount = running.length > 0 ? 2 : 3;
+  // The current jobs paint first; the cards under them follow in a second pass.
+  const isSecondPass = useDeferredValue(true, false);
   return (
     <Column gap={gap}>
       {lastMissed && (
@@ -49,21 +51,25 @@ export function LiveCards({
         <LatestVisitCard job={completed[0]} onOpenJob={openJob} />
       )}
       {children}
-      <Grid gap={gap} columnCount={width >= 2 * MIN_SECTION_WIDTH ? 2 : 1}>
-        <VisitsSection
-          status="pending"
-          jobs={pending}
-          maxRowCount={maxRowCount}
-          siteId={siteId}
-        />
-        <VisitsSection
-          status="completed"
-          jobs={completed}
-          maxRowCount={maxRowCount}
-          siteId={siteId}
-        />
-      </Grid>
-      <PlanChartCard days={overview.days} runningJobs={running} />
+      {isSecondPass && (
+        <>
+          <Grid gap={gap} columnCount={width >= 2 * MIN_SECTION_WIDTH ? 2 : 1}>
+            <VisitsSection
+              status="pending"
+              jobs={pending}
+              maxRowCount={maxRowCount}
+              siteId={siteId}
+            />
+            <VisitsSection
+              status="completed"
+              jobs={completed}
+              maxRowCount={maxRowCount}
+              siteId={siteId}
+            />
+          </Grid>
+          <PlanChartCard days={overview.days} runningJobs={running} />
+        </>
+      )}
     </Column>
   );
 }
