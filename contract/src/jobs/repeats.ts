@@ -17,13 +17,18 @@ const repeatPlanSchema = jobPlanSchema
     tasks: z.array(repeatTaskSchema).min(1).max(LIMITS.tasksPerJob),
   });
 
+export const repeatPeriodCheck = z.refine<{
+  startDate: string;
+  endDate?: string | null;
+}>(({ startDate, endDate }) => !endDate || startDate <= endDate, {
+  path: ['endDate'],
+  error: 'Must not be earlier than `startDate`',
+  params: { code: 'backwards_range' },
+});
+
 export const createRepeatSchema = repeatPlanSchema
   .extend({ id: idSchema.optional(), siteId: idSchema, startDate: dateSchema })
-  .refine(({ startDate, endDate }) => !endDate || startDate <= endDate, {
-    path: ['endDate'],
-    error: 'Must not be earlier than `startDate`',
-    params: { code: 'backwards_range' },
-  });
+  .check(repeatPeriodCheck);
 export type CreateRepeat = z.infer<typeof createRepeatSchema>;
 
 /** Changes the repeat, and its scheduled jobs on and after `from`. */

@@ -2,9 +2,15 @@ import pg, { type PoolClient } from 'pg';
 import type { DataSource, EntityManager } from 'typeorm';
 import { coalesceWrites } from '../coalesceWrites';
 import { ProblemError } from '../http/ProblemError';
+import { UnreadableResultError } from '../http/UnreadableResultError';
 import type { Actor, UserActor } from './Actor';
+import { claimIdempotencyKey } from './appliedWrites';
 import { openRestrictedDataSource } from './dataSource';
+import { toDatabaseError } from './toDatabaseError';
 import { Connection, Transaction } from './Transaction';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_DEADLOCK_RETRIES = 3;
 
 /** One round trip opens the transaction and sets the context that policies read. */
 function createBeginStatement(actor: Actor, mode: string): string {
@@ -26,34 +32,6 @@ function throwUnavailable(cause: unknown): never {
   throw new ProblemError('unavailable', { cause });
 }
 
-/** Resolves to false when the actor's key belongs to a committed write. */
-async function claimIdempotencyKey(
-  transaction: Transaction,
-  actor: UserActor,
-): Promise<boolean> {
-  if (actor.idempotency === undefined) {
-    return true;
-  }
-  const { key, request } = actor.idempotency;
-  // A concurrent duplicate blocks on the primary key until the first one ends.
-  const insertedRows = await transaction.queryPrepared(
-    `INSERT INTO applied_writes (company_id, user_id, key, request) VALUES ($1, $2, $3, $4)
-     ON CONFLICT DO NOTHING RETURNING key`,
-    [actor.companyId, actor.userId, key, request],
-  );
-  if (insertedRows.length > 0) {
-    return true;
-  }
-  const [appliedWrite] = await transaction.query<{ request: string }>(
-    'SELECT request FROM applied_writes WHERE user_id = $1 AND key = $2',
-    [actor.userId, key],
-  );
-  if (appliedWrite?.request !== request) {
-    throw new ProblemError('idempotency_key_reused');
-  }
-  return false;
-}
-
 type Work<Result> = (transaction: Transaction) => Promise<Result>;
 
 /** The only access to PostgreSQL: a transaction under an actor's row-level security. */
@@ -68,8 +46,19 @@ export class Database {
     return this.dataSource.destroy();
   }
 
-  runAs<Result>(actor: Actor, work: Work<Result>): Promise<Result> {
-    return this.runTransaction(createBeginStatement(actor, 'READ WRITE'), work);
+  /** Runs `work` again after a deadlock. Its side effects belong in `afterCommitHooks`. */
+  async runAs<Result>(actor: Actor, work: Work<Result>): Promise<Result> {
+    const beginStatement = createBeginStatement(actor, 'READ WRITE');
+    for (let retryCount = 0; ; retryCount += 1) {
+      try {
+        return await this.runTransaction(beginStatement, work);
+      } catch (error) {
+        const isDeadlock = toDatabaseError(error)?.code === DEADLOCK_DETECTED;
+        if (!isDeadlock || retryCount === MAX_DEADLOCK_RETRIES) {
+          throw error;
+        }
+      }
+    }
   }
 
   /** Read-only. All queries see one snapshot, so a record matches its revision. */
@@ -86,8 +75,13 @@ export class Database {
     return this.runAs(actor, async transaction => {
       if (await claimIdempotencyKey(transaction, actor)) {
         await steps.apply(transaction);
+        return steps.respond(transaction);
       }
-      return steps.respond(transaction);
+      return steps.respond(transaction).catch((error: unknown) => {
+        const isNotFound =
+          error instanceof ProblemError && error.problem.code === 'not_found';
+        throw isNotFound ? new UnreadableResultError() : error;
+      });
     });
   }
 

@@ -7,9 +7,10 @@ import {
 } from '@nestjs/common';
 import type { ProblemCode } from '@spruceline/contract';
 import type { FastifyReply } from 'fastify';
-import pg from 'pg';
-import { QueryFailedError } from 'typeorm';
+import type pg from 'pg';
+import { toDatabaseError } from '../db/toDatabaseError';
 import { ProblemError } from './ProblemError';
+import { UnreadableResultError } from './UnreadableResultError';
 
 const CODE_BY_HTTP_STATUS: Record<number, ProblemCode> = {
   404: 'not_found',
@@ -47,10 +48,9 @@ function getHttpStatus(error: unknown): number {
 }
 
 function classifyError(error: unknown): ProblemCode {
-  const driverError: unknown =
-    error instanceof QueryFailedError ? error.driverError : error;
-  if (driverError instanceof pg.DatabaseError) {
-    return classifyDatabaseError(driverError);
+  const databaseError = toDatabaseError(error);
+  if (databaseError !== undefined) {
+    return classifyDatabaseError(databaseError);
   }
   const status = getHttpStatus(error);
   return status < 500
@@ -79,6 +79,11 @@ export function sendProblem(reply: FastifyReply, error: unknown): void {
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    sendProblem(host.switchToHttp().getResponse<FastifyReply>(), error);
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
+    if (error instanceof UnreadableResultError) {
+      reply.status(204).send();
+    } else {
+      sendProblem(reply, error);
+    }
   }
 }

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -22,6 +23,13 @@ const CONTENT_SECURITY_POLICY = {
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };
+
+function hasBody(headers: IncomingHttpHeaders): boolean {
+  return (
+    Number(headers['content-length']) > 0 ||
+    headers['transfer-encoding'] !== undefined
+  );
+}
 
 export function createFastifyAdapter(settings: Settings): FastifyAdapter {
   return new FastifyAdapter({
@@ -52,7 +60,12 @@ export async function registerPlugins(
   app
     .getHttpAdapter()
     .getInstance()
-    .addHook('onRequest', (_request, reply, done) => {
+    .addHook('onRequest', ({ headers }, reply, done) => {
+      if (!hasBody(headers)) {
+        // Clients set a default content type, and Fastify refuses empty JSON.
+        delete headers['content-type'];
+      }
+
       // Responses hold one user's records, and devices are shared.
       reply.header('cache-control', 'no-store');
       done();

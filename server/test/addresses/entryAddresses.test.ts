@@ -1,8 +1,10 @@
+import { addDays } from '@spruceline/contract';
 import { expect, test } from 'vitest';
 import { SYSTEM_ACTOR } from '../../src/db/Actor';
 import { saveAddresses } from '../../src/features/addresses/addressTable';
 import { createTestCompany, type TestUser } from '../support/companyFixture';
 import {
+  completeJob,
   createCompletedJob,
   createStartedJob,
   getJob,
@@ -92,26 +94,51 @@ test("a start without a fix has no address, not the previous site's", async () =
 });
 
 test("a site's first position fills in the addresses of its earlier entries", async () => {
-  const crew = await createTestCompany(server);
+  const otherCompany = await createTestCompany(server);
   const position = { lat: 48.137, lng: 11.575 };
-  const sitePath = `/sites/${crew.customerX.site.id}`;
-  await crew.admin.patch(sitePath, { lat: null, lng: null });
-  const job = await planJob(crew);
-  await startJob(crew.cleanerA, job, position);
-  await tickTask(crew.cleanerA, job, 0, position);
-  await tickTask(crew.cleanerA, job, 1, { ...position, accuracy: 400 });
-  await reportIrregularity(crew.cleanerA, job, position);
+  const sitePath = `/sites/${otherCompany.customerX.site.id}`;
+  await otherCompany.admin.patch(sitePath, { lat: null, lng: null });
+  const job = await planJob(otherCompany);
+  await startJob(otherCompany.cleanerA, job, position);
+  await tickTask(otherCompany.cleanerA, job, 0, position);
+  await tickTask(otherCompany.cleanerA, job, 1, { ...position, accuracy: 400 });
+  await reportIrregularity(otherCompany.cleanerA, job, position);
 
-  await crew.admin.patch(sitePath, position);
+  await otherCompany.admin.patch(sitePath, position);
 
   const address = '12 Quay Street';
   await expect
-    .poll(() => getJob(crew.customerX.user, job))
+    .poll(() => getJob(otherCompany.customerX.user, job))
     .toMatchObject({
       address,
       irregularities: [{ address }],
       tasks: [{ address }, { address: null }, { done: false }, { done: false }],
     });
+});
+
+test('moving a site relocates the entries of a running job, and not those of a signed report', async () => {
+  const otherCompany = await createTestCompany(server);
+  const { site, user } = otherCompany.customerX;
+  const position = { lat: 48.137, lng: 11.575 };
+  const signedJob = await createStartedJob(otherCompany);
+  await tickTask(otherCompany.cleanerA, signedJob, 0, position);
+  await completeJob(otherCompany.cleanerA, signedJob);
+  const report = await getJob(user, signedJob);
+  // The backfill handles the latest job first, so this one marks its end.
+  const runningJob = await planJob(otherCompany, {
+    date: addDays(otherCompany.today, -1),
+  });
+  await startJob(otherCompany.cleanerA, runningJob, position);
+
+  await otherCompany.admin.patch(`/sites/${site.id}`, {
+    ...position,
+    address: '1 New Road',
+  });
+
+  await expect
+    .poll(() => getJob(user, runningJob))
+    .toMatchObject({ address: '1 New Road' });
+  expect(await getJob(user, signedJob)).toEqual(report);
 });
 
 test.each([

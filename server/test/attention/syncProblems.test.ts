@@ -193,3 +193,13 @@ describe('an announced image', () => {
     expect(await listProblems(job)).toEqual([]);
   });
 });
+
+test('work that was refused as forbidden can be retried once its worker is assigned', async () => {
+  const job = await planJob(company);
+
+  await cleanerA.post('/sync-problems', createReport(job, 'forbidden'));
+
+  expect(await listProblems(job)).toMatchObject([
+    { remedy: 'retry_on_device' },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { LIMITS } from '@spruceline/contract';
 import { expect, test } from 'vitest';
+import { createTestCompany } from '../support/companyFixture';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -38,6 +39,33 @@ test('a JSON body over the limit answers 413 and names the limit', async () => {
     status: 413,
     detail: expect.stringContaining('1 MB'),
   });
+});
+
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'a request without a body may have the content type %s',
+  async contentType => {
+    const { admin, customerX } = await createTestCompany(server);
+    const headers = { 'content-type': contentType };
+
+    const responses = [
+      await admin.delete(`/customers/${customerX.id}`, headers),
+      await admin.post('/auth/logout', undefined, headers),
+    ];
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204]);
+  },
+);
+
+test('an edit that is resent after its record was deleted succeeds', async () => {
+  const { admin, customerX } = await createTestCompany(server);
+  const path = `/customers/${customerX.id}`;
+  const headers = { 'idempotency-key': 'edit' };
+  await admin.patch(path, { name: 'Finch Group' }, headers);
+  await admin.delete(path);
+
+  expect(
+    (await admin.patch(path, { name: 'Finch Group' }, headers)).status,
+  ).toBe(204);
 });
 
 test('every route declares its roles or is public', async () => {

@@ -1,5 +1,5 @@
 import { addDays } from '@spruceline/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestCompany } from '../support/companyFixture';
 import {
   createCompletedJob,
@@ -77,4 +77,32 @@ test('renames reach a scheduled job and leave a completed report', async () => {
     workers: [{ name: 'Anna Ionescu' }],
   });
   expect(await getJob(customerX.user, report)).toEqual(report);
+});
+
+test('a worker who was deactivated while a job was cancelled is not reinstated with it', async () => {
+  const { admin, cleanerA, futureJob, setCustomerActive } =
+    await createPlannedCompany();
+  await setCustomerActive(false);
+  await admin.patch(`/users/${cleanerA.id}`, { active: false });
+
+  await setCustomerActive(true);
+
+  expect(await getJob(admin, futureJob)).toMatchObject({
+    status: 'scheduled',
+    workerIds: [],
+  });
+});
+
+test("a deactivation that is undone after midnight reinstates the night's job", async () => {
+  const company = await createPlannedCompany();
+  const job = await planJob(company, { date: '2026-03-13' });
+  vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime('2026-03-13T23:50:00+01:00');
+  await company.setCustomerActive(false);
+
+  vi.setSystemTime('2026-03-14T00:10:00+01:00');
+  await company.setCustomerActive(true);
+
+  expect(await company.getStatus(job)).toBe('scheduled');
 });

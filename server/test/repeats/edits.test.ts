@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Repeat } from '@spruceline/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestCompany, type TestCompany } from '../support/companyFixture';
@@ -108,6 +109,46 @@ describe('changing this and all later jobs', () => {
     expect(await listScheduledDates(company, repeat)).toEqual([
       '2026-03-15',
       '2026-03-17',
+    ]);
+  });
+
+  test('a job that was moved to another site keeps its tasks', async () => {
+    const { admin, customerX } = company;
+    const repeat = await createRepeat(company);
+    const movedJob = (await listJobs(company, repeat))[0]!;
+    const site = await requireSuccess(
+      admin.post('/sites', { customerId: customerX.id, name: 'Annex' }),
+    );
+    const area = await requireSuccess(
+      admin.post('/areas', { siteId: site.id, name: 'Hall', type: 'corridor' }),
+    );
+    await admin.patch(`/jobs/${movedJob.id}`, {
+      siteId: site.id,
+      tasks: [{ id: randomUUID(), areaId: area.id, label: 'Sweep' }],
+      removedTaskIds: movedJob.tasks.map(task => task.id),
+    });
+
+    await updateRepeat(repeat, {
+      from: FRIDAY,
+      tasks: [{ ...repeat.tasks[0], label: 'Descale kettle' }],
+    });
+
+    expect((await listJobs(company, repeat)).slice(0, 2)).toMatchObject([
+      { tasks: [{ label: 'Sweep' }] },
+      { tasks: [{ label: 'Descale kettle' }] },
+    ]);
+  });
+
+  test('an end date before the start date is refused', async () => {
+    const { id } = await createRepeat(company);
+
+    const { body } = await company.admin.patch(`/repeats/${id}`, {
+      from: FRIDAY,
+      endDate: '2025-03-31',
+    });
+
+    expect(body.errors).toMatchObject([
+      { field: 'endDate', code: 'backwards_range' },
     ]);
   });
 

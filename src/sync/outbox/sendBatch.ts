@@ -51,7 +51,10 @@ async function sendWrite(context: UserContext, write: Write): Promise<void> {
   const { id, method, path, body } = write;
   const headers = { 'Idempotency-Key': id };
   const reply = await context.api.request({ method, path, body, headers });
-  storeReply(context, write, reply);
+  // A resend has no reply if the user can no longer read its record.
+  if (reply) {
+    storeReply(context, write, reply);
+  }
   await queueAttachment(context, write);
   context.outbox.updateInMemory([id], () => ({ isConfirmed: true }));
 }

@@ -15,15 +15,15 @@ export function verifySecret(
   return verify(secretHash, secret.normalize('NFKC'));
 }
 
-const getDecoyHash = once(() => hashSecret(randomUUID()));
+const getDummyHash = once(() => hashSecret(randomUUID()));
 
-/** Without `rows` it verifies a decoy, so an unknown address costs the same time. */
+/** Without `rows` it verifies a dummy hash, so an unknown address costs the same time. */
 export async function filterBySecret<Row extends { secretHash: string }>(
   rows: Row[],
   secret: string,
 ): Promise<Row[]> {
   if (rows.length === 0) {
-    await verifySecret(await getDecoyHash(), secret);
+    await verifySecret(await getDummyHash(), secret);
   }
   const results = await Promise.all(
     rows.map(row => verifySecret(row.secretHash, secret)),

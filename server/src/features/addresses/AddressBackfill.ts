@@ -1,5 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { type Coordinates, getDistanceMetres } from '@spruceline/contract';
+import {
+  type Coordinates,
+  getDistanceMetres,
+  type JobStatus,
+} from '@spruceline/contract';
 import { isEqual, uniqWith } from 'es-toolkit';
 import { Adapters } from '../../adapters/Adapters';
 import { SYSTEM_ACTOR } from '../../db/Actor';
@@ -96,7 +100,11 @@ export class AddressBackfill implements OnModuleInit {
       ),
     );
     for (const { jobId, ...site } of rows) {
-      await this.updateEntries(jobId, entry => {
+      await this.updateEntries(jobId, (entry, status) => {
+        if (status === 'completed' && entry.siteProximity !== null) {
+          // The entry was located against the site's position at the time.
+          return entry;
+        }
         const { address, siteProximity } = locateAtSite(entry, site);
         return address !== null || entry.siteProximity === null
           ? { ...entry, address: entry.address ?? address, siteProximity }
@@ -107,13 +115,13 @@ export class AddressBackfill implements OnModuleInit {
 
   private updateEntries(
     jobId: string,
-    updateEntry: (entry: IncompleteEntry) => IncompleteEntry,
+    updateEntry: (entry: IncompleteEntry, status: JobStatus) => IncompleteEntry,
   ): Promise<void> {
     return this.database.runAs(SYSTEM_ACTOR, async transaction => {
-      await lockJob(transaction, jobId);
+      const { status } = await lockJob(transaction, jobId);
       const entries = await findIncompleteEntries(transaction, jobId);
       const changedEntries = entries
-        .map(updateEntry)
+        .map(entry => updateEntry(entry, status))
         .filter((entry, index) => !isEqual(entry, entries[index]));
       if (changedEntries.length > 0) {
         await saveEntryLocations(transaction, changedEntries);

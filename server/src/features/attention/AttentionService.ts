@@ -4,8 +4,6 @@ import {
   type Attention,
   type AttentionGroup,
   type Dashboard,
-  getCompanyDate,
-  getEarliestOpenDate,
   type Irregularity,
   type JobSummary,
 } from '@spruceline/contract';
@@ -13,7 +11,7 @@ import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { requireFound } from '../../http/ProblemError';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { getCompanyDates } from '../accounts/companyDates';
 import {
   createIrregularityQuery,
   loadIrregularities,
@@ -80,20 +78,19 @@ export class AttentionService {
   constructor(private readonly database: Database) {}
 
   getDashboard(actor: UserActor): Promise<Dashboard> {
-    const zoneOffsets = getZoneOffsets(actor.timeZone);
-    const date = getCompanyDate(Date.now(), zoneOffsets);
+    const { today, earliestOpenDate } = getCompanyDates(actor.timeZone);
     return this.database.readAs(actor, async transaction => {
       const [counts] = await transaction.query<Counts>(SELECT_COUNTS, [
         actor.companyId,
-        getEarliestOpenDate(Date.now(), zoneOffsets),
-        date,
+        earliestOpenDate,
+        today,
       ]);
       const { count, items } = await findJobGroup(transaction, actor, {
         status: 'in_progress',
       });
       return {
         ...requireFound(counts),
-        date,
+        date: today,
         inProgressCount: count,
         runningJobs: items,
       };
@@ -101,11 +98,8 @@ export class AttentionService {
   }
 
   getAttention(actor: UserActor): Promise<Attention> {
-    const zoneOffsets = getZoneOffsets(actor.timeZone);
-    const lastClosedDate = addDays(
-      getEarliestOpenDate(Date.now(), zoneOffsets),
-      -1,
-    );
+    const { earliestOpenDate } = getCompanyDates(actor.timeZone);
+    const lastClosedDate = addDays(earliestOpenDate, -1);
     const problemFilter = {
       companyId: actor.companyId,
       dismissed: false,

@@ -12,7 +12,7 @@ import { findSyncProblems } from './syncProblemReads';
 const QUEUE_NAME = 'mark-unsynced-work';
 
 /**
- * Marks a job "Check times" while work that cannot be mended is missing from it.
+ * Marks a job "Check times" while work that cannot be applied is missing from it.
  * Runs in the background, because the reporting worker may have lost access to the job.
  */
 @Injectable()

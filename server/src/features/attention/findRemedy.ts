@@ -9,7 +9,7 @@ export interface ProblemContext extends Pick<SyncProblem, 'kind' | 'code'> {
   hasRemovedTask: boolean;
 }
 
-const REVERSIBLE_WRITE_CODES = ['job_cancelled', 'not_found'];
+const REVERSIBLE_WRITE_CODES = ['job_cancelled', 'not_found', 'forbidden'];
 const PERMANENT_UPLOAD_CODES = [
   'file_missing',
   'invalid_image',

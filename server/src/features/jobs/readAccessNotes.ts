@@ -1,7 +1,6 @@
-import { getCompanyDate, getEarliestOpenDate } from '@spruceline/contract';
 import type { UserActor } from '../../db/Actor';
 import type { Transaction } from '../../db/Transaction';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { getCompanyDates } from '../accounts/companyDates';
 
 // The policy on jobs limits both subqueries to the cleaner's own jobs.
 const SELECT_ACCESS_NOTES = `
@@ -22,15 +21,10 @@ export async function readAccessNotes(
   actor: UserActor,
   siteIds: readonly string[],
 ): Promise<Map<string, string>> {
-  const zoneOffsets = getZoneOffsets(actor.timeZone);
+  const { today, earliestOpenDate } = getCompanyDates(actor.timeZone);
   const sites = await transaction.query<{ id: string; accessNotes: string }>(
     SELECT_ACCESS_NOTES,
-    [
-      siteIds,
-      actor.role,
-      getEarliestOpenDate(Date.now(), zoneOffsets),
-      getCompanyDate(Date.now(), zoneOffsets),
-    ],
+    [siteIds, actor.role, earliestOpenDate, today],
   );
   return new Map(sites.map(site => [site.id, site.accessNotes]));
 }

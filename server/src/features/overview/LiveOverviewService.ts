@@ -2,15 +2,13 @@ import { Injectable } from '@nestjs/common';
 import {
   addDays,
   type DayTotals,
-  getCompanyDate,
-  getEarliestOpenDate,
   type LiveOverview,
 } from '@spruceline/contract';
 import { partition } from 'es-toolkit';
 import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import { requireFound } from '../../http/ProblemError';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { getCompanyDates } from '../accounts/companyDates';
 import type { JobEntity } from '../jobs/entities';
 import { loadJobReports, loadJobSummaries } from '../jobs/jobReads';
 
@@ -65,9 +63,7 @@ export class LiveOverviewService {
   constructor(private readonly database: Database) {}
 
   getOverview(actor: UserActor, siteId?: string): Promise<LiveOverview> {
-    const zoneOffsets = getZoneOffsets(actor.timeZone);
-    const today = getCompanyDate(Date.now(), zoneOffsets);
-    const earliestOpenDate = getEarliestOpenDate(Date.now(), zoneOffsets);
+    const { today, earliestOpenDate } = getCompanyDates(actor.timeZone);
     const scope = [actor.customerId, siteId];
 
     return this.database.readAs(actor, async transaction => {

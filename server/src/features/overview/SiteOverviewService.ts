@@ -4,7 +4,6 @@ import {
   nameSchema,
   type Page,
   type PageQuery,
-  getEarliestOpenDate,
   type SiteOverview,
 } from '@spruceline/contract';
 import { groupBy } from 'es-toolkit';
@@ -12,7 +11,7 @@ import * as z from 'zod';
 import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import { decodeCursor, toPage } from '../../http/pagination';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { getCompanyDates } from '../accounts/companyDates';
 
 const SELECT_SITES = `
   SELECT id, name, address, archived,
@@ -66,7 +65,7 @@ export class SiteOverviewService {
       const siteRows = await transaction.query<SiteRow>(SELECT_SITES, [
         actor.companyId,
         actor.customerId,
-        getEarliestOpenDate(Date.now(), getZoneOffsets(actor.timeZone)),
+        getCompanyDates(actor.timeZone).earliestOpenDate,
         sortKey?.archived,
         sortKey?.name,
         sortKey?.id,

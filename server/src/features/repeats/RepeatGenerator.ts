@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import {
   addDays,
-  getCompanyDate,
   listOccurrences,
   REPEAT_HORIZON_DAYS,
 } from '@spruceline/contract';
@@ -10,7 +9,7 @@ import { type Actor, SYSTEM_ACTOR } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { WorkQueue } from '../../db/WorkQueue';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { getCompanyDates } from '../accounts/companyDates';
 import { RepeatEntity } from '../jobs/entities';
 import { JobPlanner } from '../jobs/planning/JobPlanner';
 import { listPlannableTasks, lockSite } from '../jobs/planning/planValidation';
@@ -48,7 +47,7 @@ export class RepeatGenerator implements OnModuleInit {
   async generateDueJobs(): Promise<void> {
     const repeats = await this.database.readAs(SYSTEM_ACTOR, listActiveRepeats);
     for (const { id, generatedUntil, timeZone } of repeats) {
-      const today = getCompanyDate(Date.now(), getZoneOffsets(timeZone));
+      const { today } = getCompanyDates(timeZone);
       if (generatedUntil < addDays(today, REPEAT_HORIZON_DAYS)) {
         // One repeat must not block the others; the next run retries it.
         await this.extendRepeat(id, today).catch((error: unknown) =>

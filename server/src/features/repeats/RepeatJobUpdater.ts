@@ -143,7 +143,9 @@ export class RepeatJobUpdater {
       const edit: UpdateJob = {
         ...sharedEdit,
         ...(workerIds && { workerIds: getWorkerIds(job.date) }),
+        // A job that was moved to another site has none of the repeat's areas.
         ...(tasks &&
+          job.siteId === repeat.siteId &&
           diffPlannedTasks(currentTasks, assignTaskIds(tasks, currentTasks))),
       };
       await this.jobPlanner.editJob(transaction, actor, job, edit);

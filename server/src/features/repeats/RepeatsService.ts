@@ -7,12 +7,12 @@ import {
   findFirstWeekday,
   findNextOccurrence,
   findRecurrenceChangeDate,
-  getCompanyDate,
   idSchema,
   nameSchema,
   type Page,
   type Repeat,
   REPEAT_HORIZON_DAYS,
+  repeatPeriodCheck,
   type RepeatQuery,
   type UpdateRepeat,
 } from '@spruceline/contract';
@@ -23,19 +23,18 @@ import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { decodeCursor, toPage } from '../../http/pagination';
 import { requireFound } from '../../http/ProblemError';
-import { createValidationError } from '../../http/validation';
-import { getZoneOffsets } from '../accounts/zoneOffsets';
+import { createValidationError, parseInput } from '../../http/validation';
+import { getCompanyDates } from '../accounts/companyDates';
 import { RepeatEntity } from '../jobs/entities';
 import { validatePlan } from '../jobs/planning/planValidation';
 import { RepeatGenerator } from './RepeatGenerator';
 import { RepeatJobUpdater } from './RepeatJobUpdater';
 import { findRepeats, lockRepeat } from './repeatReads';
 
+const repeatPeriodSchema = z
+  .custom<Pick<CreateRepeat, 'startDate' | 'endDate'>>()
+  .check(repeatPeriodCheck);
 const sortKeySchema = z.object({ siteName: nameSchema, id: idSchema });
-
-function getToday(actor: UserActor): string {
-  return getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone));
-}
 
 async function readRepeat(
   transaction: Transaction,
@@ -43,7 +42,11 @@ async function readRepeat(
   actor: UserActor,
 ): Promise<Repeat> {
   const filter = { companyId: actor.companyId, id };
-  const [repeat] = await findRepeats(transaction, getToday(actor), filter);
+  const [repeat] = await findRepeats(
+    transaction,
+    getCompanyDates(actor.timeZone).today,
+    filter,
+  );
   return requireFound(repeat);
 }
 
@@ -77,12 +80,16 @@ export class RepeatsService {
   ): Promise<Page<Repeat>> {
     const after = decodeCursor(cursor, sortKeySchema);
     return this.database.readAs(actor, async transaction => {
-      const repeats = await findRepeats(transaction, getToday(actor), {
-        ...filter,
-        companyId: actor.companyId,
-        after,
-        limit: limit + 1,
-      });
+      const repeats = await findRepeats(
+        transaction,
+        getCompanyDates(actor.timeZone).today,
+        {
+          ...filter,
+          companyId: actor.companyId,
+          after,
+          limit: limit + 1,
+        },
+      );
       return toPage(repeats, limit, ({ siteName, id }) => ({ siteName, id }));
     });
   }
@@ -95,7 +102,7 @@ export class RepeatsService {
 
   createRepeat(actor: UserActor, request: CreateRepeat): Promise<Repeat> {
     const { id = createRecordId(actor), siteId, startDate, weekdays } = request;
-    const today = getToday(actor);
+    const { today } = getCompanyDates(actor.timeZone);
     return this.database.writeOnce(actor, {
       apply: async transaction => {
         const { manager } = transaction;
@@ -135,12 +142,16 @@ export class RepeatsService {
     id: string,
     edit: UpdateRepeat,
   ): Promise<Repeat> {
-    const today = getToday(actor);
+    const { today } = getCompanyDates(actor.timeZone);
     return this.database.writeOnce(actor, {
       apply: async transaction => {
         const previous = await lockRepeat(transaction, id);
         await validatePlan(transaction, actor, previous.siteId, edit);
         validateEditDate(previous, edit.from, today);
+        parseInput(repeatPeriodSchema, {
+          ...edit,
+          startDate: previous.startDate,
+        });
         // Jobs that are due but not generated yet get the previous plan first.
         await this.generator.generateJobs(transaction, actor, previous, {
           from: addDays(previous.generatedUntil, 1),

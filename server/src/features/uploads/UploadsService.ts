@@ -1,6 +1,7 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { UploadFields, UploadResult } from '@spruceline/contract';
 import type { UserActor } from '../../db/Actor';
+import { findAppliedKeys } from '../../db/appliedWrites';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
 import { ProblemError, requireFound } from '../../http/ProblemError';
@@ -8,6 +9,7 @@ import { clearExpectedImage } from '../attention/expectedImages';
 import {
   ImageEntity,
   IrregularityEntity,
+  type JobEntity,
   SignatureEntity,
 } from '../jobs/entities';
 import { lockAssignedJob } from '../jobs/jobGuards';
@@ -47,6 +49,27 @@ async function readOwnTarget(
   return target;
 }
 
+async function insertImage(
+  transaction: Transaction,
+  job: JobEntity,
+  { kind, targetId: id }: UploadFields,
+  image: Pick<ImageEntity, 'content' | 'contentType'>,
+): Promise<void> {
+  const { manager } = transaction;
+  const url = getImageUrl(id);
+  await manager.insert(ImageEntity, { id, ...toJobReference(job), ...image });
+  if (kind === 'signature') {
+    await manager.update(SignatureEntity, { id }, { imageUrl: url });
+  } else {
+    await manager.update(
+      IrregularityEntity,
+      { id },
+      { hasPhoto: true, photoUrl: url },
+    );
+  }
+  await clearExpectedImage(transaction, id);
+}
+
 @Injectable()
 export class UploadsService {
   constructor(
@@ -56,41 +79,37 @@ export class UploadsService {
 
   /** A target takes one image. A later upload succeeds and leaves it unchanged. */
   async saveUpload(actor: UserActor, upload: Upload): Promise<UploadResult> {
-    const { kind, targetId: id } = upload;
-    const { jobId } = await this.database.readAs(actor, transaction =>
-      readOwnTarget(transaction, actor, upload),
-    );
-    // Decoding is slow, so it holds neither a connection nor the job's lock.
-    const image = await normalizeImage(upload.file, kind);
-    const url = getImageUrl(id);
-    await this.database.runAs(actor, async transaction => {
-      const job = await lockAssignedJob(transaction, actor, jobId);
-      const target = await readOwnTarget(transaction, actor, upload);
-      if (target.url !== null) {
-        return;
-      }
-      if (job.status === 'completed' && !target.isAnnounced) {
-        throw new ProblemError('job_completed');
-      }
-      const { manager } = transaction;
-      await manager.insert(ImageEntity, {
-        id,
-        ...toJobReference(job),
-        ...image,
-      });
-      if (kind === 'signature') {
-        await manager.update(SignatureEntity, { id }, { imageUrl: url });
-      } else {
-        await manager.update(
-          IrregularityEntity,
-          { id },
-          { hasPhoto: true, photoUrl: url },
-        );
-      }
-      await clearExpectedImage(transaction, id);
-      await this.jobWriter.changeJobs(transaction, actor, [job], 'image');
+    const result = { url: getImageUrl(upload.targetId) };
+    const key = `${upload.kind}:${upload.targetId}`;
+    const target = await this.database.readAs(actor, async transaction => {
+      const appliedKeys = await findAppliedKeys(transaction, actor, [key]);
+      return appliedKeys.has(key)
+        ? null
+        : readOwnTarget(transaction, actor, upload);
     });
-    return { url };
+    if (target === null) {
+      return result;
+    }
+    // Decoding is slow, so it holds neither a connection nor the job's lock.
+    const image = await normalizeImage(upload.file, upload.kind);
+    const idempotency = { key, request: 'POST /uploads' };
+    return this.database.writeOnce(
+      { ...actor, idempotency },
+      {
+        apply: async transaction => {
+          const job = await lockAssignedJob(transaction, actor, target.jobId);
+          if (target.url !== null) {
+            return;
+          }
+          if (job.status === 'completed' && !target.isAnnounced) {
+            throw new ProblemError('job_completed');
+          }
+          await insertImage(transaction, job, upload, image);
+          await this.jobWriter.changeJobs(transaction, actor, [job], 'image');
+        },
+        respond: async () => result,
+      },
+    );
   }
 
   async getImage(actor: UserActor, id: string): Promise<StreamableFile> {

@@ -9,7 +9,7 @@ function throwInvalidImage(cause?: unknown): never {
   throw new ProblemError('invalid_image', { cause });
 }
 
-/** Judges `bytes` by their content. The result is upright, opaque and without metadata. */
+/** Detects the format from `bytes`. The result is upright, opaque and without metadata. */
 export async function normalizeImage(
   bytes: Buffer,
   kind: UploadKind,

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { getCompanyDate, getEarliestOpenDate } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
 import type { Transaction } from '../../../db/Transaction';
-import { getZoneOffsets } from '../../accounts/zoneOffsets';
+import { getCompanyDates } from '../../accounts/companyDates';
 import { AddressBackfill } from '../../addresses/AddressBackfill';
 import { RepeatGenerator } from '../../repeats/RepeatGenerator';
 import { lockJobs } from '../jobGuards';
@@ -53,7 +52,7 @@ export class JobCascades {
     return this.restoreJobs(transaction, actor, 'site_id', siteId);
   }
 
-  /** Takes a worker off every repeat, and off the scheduled jobs on Today and ahead. */
+  /** Takes a worker off every repeat, and off the unstarted jobs on Today and ahead, cancelled ones too. */
   async removeWorker(
     transaction: Transaction,
     actor: UserActor,
@@ -65,11 +64,8 @@ export class JobCascades {
     );
     const jobs = await lockJobs(
       transaction,
-      `status = 'scheduled' AND id IN (SELECT job_id FROM job_workers WHERE user_id = $1 AND date >= $2)`,
-      [
-        workerId,
-        getEarliestOpenDate(Date.now(), getZoneOffsets(actor.timeZone)),
-      ],
+      `started_at IS NULL AND id IN (SELECT job_id FROM job_workers WHERE user_id = $1 AND date >= $2)`,
+      [workerId, getCompanyDates(actor.timeZone).earliestOpenDate],
     );
     await this.jobPlanner.replaceWorker(
       transaction,
@@ -94,7 +90,7 @@ export class JobCascades {
     const jobs = await lockJobs(
       transaction,
       `${ownerColumn} = $1 AND date >= $2 AND status = 'scheduled'`,
-      [ownerId, getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone))],
+      [ownerId, getCompanyDates(actor.timeZone).earliestOpenDate],
     );
     await this.jobWriter.changeJobs(transaction, actor, jobs, 'cancelled', {
       status: 'cancelled',
@@ -113,7 +109,7 @@ export class JobCascades {
       `${ownerColumn} = $1 AND date >= $2 AND cancel_cause = 'site_inactive'
        AND (SELECT active FROM customers WHERE id = jobs.customer_id)
        AND (SELECT NOT archived FROM sites WHERE id = jobs.site_id)`,
-      [ownerId, getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone))],
+      [ownerId, getCompanyDates(actor.timeZone).earliestOpenDate],
     );
     await this.jobWriter.changeJobs(transaction, actor, jobs, 'reinstated', {
       status: 'scheduled',

@@ -1,10 +1,8 @@
 import { LIMITS, type RepeatTask } from '@spruceline/contract';
-import { Any, Not } from 'typeorm';
 import type { UserActor } from '../../../db/Actor';
 import type { Transaction } from '../../../db/Transaction';
 import { ProblemError, requireFound } from '../../../http/ProblemError';
 import { createValidationError } from '../../../http/validation';
-import { UserEntity } from '../../accounts/entities';
 import { AreaEntity } from '../../customers/entities';
 import { requireSubscription } from '../jobGuards';
 
@@ -81,15 +79,16 @@ export function validateTasks(
   }
 }
 
+/** The share lock makes a deactivation wait, and then find the planned jobs. */
 export async function findActiveWorkerIds(
   transaction: Transaction,
   companyId: string,
   userIds: readonly string[],
 ): Promise<Set<string>> {
-  const workers = await transaction.manager.find(UserEntity, {
-    select: { id: true },
-    where: { companyId, id: Any(userIds), active: true, role: Not('customer') },
-  });
+  const workers = await transaction.query<{ id: string }>(
+    `SELECT id FROM users WHERE company_id = $1 AND id = ANY($2) AND active AND role <> 'customer' FOR SHARE`,
+    [companyId, userIds],
+  );
   return new Set(workers.map(worker => worker.id));
 }
 

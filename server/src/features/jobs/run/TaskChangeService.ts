@@ -5,14 +5,47 @@ import {
   type TaskChange,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
+import { findAppliedKeys } from '../../../db/appliedWrites';
 import { Database } from '../../../db/Database';
+import type { Transaction } from '../../../db/Transaction';
+import { requireFound } from '../../../http/ProblemError';
 import { EntryLocator } from '../../addresses/EntryLocator';
 import { EventRecorder } from '../../feed/EventRecorder';
-import { createRuleContext, lockJob, requireSubscription } from '../jobGuards';
+import { JobEntity } from '../entities';
+import {
+  createRuleContext,
+  createUnassignedError,
+  lockJob,
+  requireSubscription,
+} from '../jobGuards';
 import { JobWriter } from '../JobWriter';
 import { redactTask } from '../redaction';
 import { TaskBatch } from './TaskBatch';
 import { lockTaskState, saveTaskState } from './taskStatements';
+
+/** For a user who is not on the job. A change that was applied before their removal succeeds. */
+async function refuseUnappliedChanges(
+  transaction: Transaction,
+  actor: UserActor,
+  jobId: string,
+  changes: readonly TaskChange[],
+): Promise<ChangeTasksResult> {
+  const writeIds = changes.map(change => change.writeId);
+  const appliedWriteIds = await findAppliedKeys(transaction, actor, writeIds);
+  if (appliedWriteIds.size === 0) {
+    requireFound(await transaction.manager.findOneBy(JobEntity, { id: jobId }));
+    throw createUnassignedError(actor);
+  }
+  return {
+    refused: writeIds
+      .filter(writeId => !appliedWriteIds.has(writeId))
+      .map(writeId => ({ writeId, code: 'forbidden' })),
+    tasks: [],
+    previousRevision: 0,
+    revision: 0,
+    lastEntryAt: null,
+  };
+}
 
 @Injectable()
 export class TaskChangeService {
@@ -32,6 +65,9 @@ export class TaskChangeService {
     const context = createRuleContext(actor, new Date().toISOString());
     return this.database.runAs(actor, async transaction => {
       const state = await lockTaskState(transaction, actor, jobId, changes);
+      if (state === null) {
+        return refuseUnappliedChanges(transaction, actor, jobId, changes);
+      }
       requireSubscription(actor, state.startedAt, state.startReceivedAt);
       const previousRevision = state.revision;
 

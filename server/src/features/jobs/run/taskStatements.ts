@@ -1,11 +1,9 @@
 import type { TaskChange, TaskEntry } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
 import type { Transaction } from '../../../db/Transaction';
-import { requireFound } from '../../../http/ProblemError';
 import type { SitePosition } from '../../addresses/siteLocation';
 import type { JobEntity } from '../entities';
 import type { AreaProgress } from '../jobEvents';
-import { createUnassignedError } from '../jobGuards';
 
 // Ticks are the hot path: one round trip reads and one writes. An array
 // parameter is wrapped in a subquery to hide its length from the planner, which
@@ -97,12 +95,13 @@ const SAVE_TASK_STATE = `
   )
   UPDATE jobs SET revision = $7, done_count = $8, last_entry_at = $9 WHERE id = $6`;
 
+/** Resolves to null unless `actor` is assigned to the job. */
 export async function lockTaskState(
   transaction: Transaction,
   actor: UserActor,
   jobId: string,
   changes: readonly TaskChange[],
-): Promise<TaskState> {
+): Promise<TaskState | null> {
   const [[job], [details]] = await Promise.all([
     transaction.queryPrepared<LockedJob>(LOCK_JOB, [jobId]),
     transaction.queryPrepared<TaskDetails & { isAssigned: boolean }>(
@@ -115,11 +114,7 @@ export async function lockTaskState(
       ],
     ),
   ]);
-  const state = { ...requireFound(job), ...requireFound(details) };
-  if (!state.isAssigned) {
-    throw createUnassignedError(actor);
-  }
-  return state;
+  return job && details?.isAssigned ? { ...job, ...details } : null;
 }
 
 export async function saveTaskState(
