@@ -1,14 +1,12 @@
-import { type CsvSeparator, toSafeFileName } from '@spruceline/contract';
+import { toSafeFileName } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/ui/ChoiceChips';
+import { SeparatorField } from '../../components/form/SeparatorField';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Notice } from '../../components/ui/Notice';
 import { useShareDownload } from '../../data/core/useShareDownload';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
-
-const SEPARATORS: CsvSeparator[] = ['comma', 'semicolon'];
 
 export function CustomerExportDialog({
   onClose,
@@ -42,16 +40,7 @@ export function CustomerExportDialog({
       onConfirm={exportCustomers}
       onClose={onClose}
     >
-      <ChoiceChips
-        label={t('export.separator')}
-        hint={t('export.separatorHint')}
-        options={SEPARATORS.map(value => ({
-          value,
-          label: t(`export.${value}`),
-        }))}
-        value={separator}
-        onChange={setSeparator}
-      />
+      <SeparatorField value={separator} onChange={setSeparator} />
       {download.error && (
         <Notice variant="error" message={getErrorMessage(download.error)} />
       )}
