@@ -7,6 +7,7 @@ import { JOB_ENTITIES } from '../features/jobs/entities';
 import { ConfigurationError } from '../settings';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
+export const POOL_SIZE = 10;
 
 class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
   override columnName(propertyName: string, customName?: string): string {
@@ -52,7 +53,7 @@ export async function openRestrictedDataSource(
     entities: [...ACCOUNT_ENTITIES, ...CUSTOMER_ENTITIES, ...JOB_ENTITIES],
     namingStrategy: new SnakeCaseNamingStrategy(),
     installExtensions: false,
-    poolSize: 10,
+    poolSize: POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     extra: {
       connectionString: databaseUrl,

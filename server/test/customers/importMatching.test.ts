@@ -83,7 +83,7 @@ test('a customer with no number receives the one in the file', async () => {
   expect(customers).toMatchObject([{ number: '7' }]);
 });
 
-test('a different number never merges with a namesake', async () => {
+test('a different number never merges with a customer of the same name', async () => {
   expect(
     await importFiles('Customer no,Name\n1,Alder', 'Customer no,Name\n2,Alder'),
   ).toMatchObject({ created: 1, updated: 0 });

@@ -3,6 +3,7 @@ import { LIMITS } from '@spruceline/contract';
 import { range } from 'es-toolkit';
 import pg from 'pg';
 import { expect, test } from 'vitest';
+import { POOL_SIZE } from '../../src/db/dataSource';
 import { createTestCompany } from '../support/companyFixture';
 import { startTestServer } from '../support/testServer';
 import {
@@ -108,6 +109,24 @@ test('progress counts the saved customers', async () => {
   expect((await admin.get(`/customers/import/${importId}`)).body).toEqual({
     savedCount: 600,
   });
+});
+
+test('an import with progress commits while the rest of the connection pool is in use', async () => {
+  const admin = await createAdmin(server);
+  const transactions = range(POOL_SIZE - 1).map(() =>
+    server.database.runAs(admin.actor, async transaction => {
+      await expect
+        .poll(() => transaction.query('SELECT name FROM customers'))
+        .toEqual([{ name: 'Alder' }]);
+    }),
+  );
+
+  const [{ body }] = await Promise.all([
+    importFile(admin, 'Name\nAlder', { suffix: `?importId=${randomUUID()}` }),
+    ...transactions,
+  ]);
+
+  expect(body.created).toBe(1);
 });
 
 test('a failure in the last row rolls the whole import back', async () => {

@@ -87,7 +87,7 @@ test('a batch that is sent five times at once has its events once', async () => 
   expect((await getJob(admin, job)).revision).toBe(job.revision + 2);
 });
 
-test('a refused writeId is judged afresh', async () => {
+test('a refused writeId is evaluated again', async () => {
   const job = await planJob(company);
   const tick = createTick(job.tasks[0]!);
   await changeTasks(cleanerA, job, [tick]);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@spruceline/contract';
 import { expect, test } from 'vitest';
-import { queryServer } from '../../../dev/database/postgresServer';
 import { SYSTEM_ACTOR } from '../../src/db/Actor';
 import { createTestCompany, type TestUser } from '../support/companyFixture';
 import { createJobRequest, getJob, planJob } from '../support/jobFixture';
@@ -10,9 +9,8 @@ import { startTestServer } from '../support/testServer';
 const server = await startTestServer();
 
 async function countBlockedConnections() {
-  const rows = await queryServer(
-    `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`,
-    [new URL(server.databaseUrl).pathname.slice(1)],
+  const rows = await server.queryAsSystem(
+    'SELECT FROM pg_locks JOIN pg_stat_activity USING (pid) WHERE datname = current_database() AND NOT granted',
   );
   return rows.length;
 }

@@ -4,6 +4,7 @@ import type { UserActor } from '../../db/Actor';
 import { findAppliedKeys } from '../../db/appliedWrites';
 import { Database } from '../../db/Database';
 import type { Transaction } from '../../db/Transaction';
+import { FileQueue } from '../../http/FileQueue';
 import { ProblemError, requireFound } from '../../http/ProblemError';
 import { clearExpectedImage } from '../attention/expectedImages';
 import {
@@ -72,6 +73,9 @@ async function insertImage(
 
 @Injectable()
 export class UploadsService {
+  /** Leaves half of libuv's threads to password hashing and compression. */
+  private readonly queue = new FileQueue({ concurrency: 2 });
+
   constructor(
     private readonly database: Database,
     private readonly jobWriter: JobWriter,
@@ -91,7 +95,9 @@ export class UploadsService {
       return result;
     }
     // Decoding is slow, so it holds neither a connection nor the job's lock.
-    const image = await normalizeImage(upload.file, upload.kind);
+    const image = await this.queue.processFile(upload.file, () =>
+      normalizeImage(upload.file, upload.kind),
+    );
     const idempotency = { key, request: 'POST /uploads' };
     return this.database.writeOnce(
       { ...actor, idempotency },

@@ -4,16 +4,14 @@ import {
   type CompanyActivity,
   type CustomerActivity,
   type CustomerSummary,
-  getCompanyDate,
   type SiteActivity,
 } from '@spruceline/contract';
 import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import { requireFound } from '../../../http/ProblemError';
-import { getZoneOffsets } from '../../accounts/zoneOffsets';
+import { getCompanyDates } from '../../accounts/companyDates';
 import { IrregularityEntity, JobEntity } from '../../jobs/entities';
 import { CustomerEntity } from '../entities';
-import { getOpenDate } from './getOpenDate';
 
 const SELECT_COMPANY_ACTIVITY = `
   SELECT customer_id,
@@ -56,7 +54,7 @@ export class ActivityService {
     return this.database.readAs(actor, async transaction => ({
       customers: await transaction.query<CustomerActivity>(
         SELECT_COMPANY_ACTIVITY,
-        [actor.companyId, getOpenDate(actor)],
+        [actor.companyId, getCompanyDates(actor.timeZone).earliestOpenDate],
       ),
     }));
   }
@@ -65,7 +63,7 @@ export class ActivityService {
     actor: UserActor,
     customerId: string,
   ): Promise<CustomerSummary> {
-    const today = getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone));
+    const { today } = getCompanyDates(actor.timeZone);
     const firstOfMonth = `${today.slice(0, 7)}-01`;
     return this.database.readAs(actor, async transaction => {
       const { manager } = transaction;
@@ -88,7 +86,7 @@ export class ActivityService {
         sites: await transaction.query<SiteActivity>(SELECT_SITE_ACTIVITY, [
           actor.companyId,
           customerId,
-          getOpenDate(actor),
+          getCompanyDates(actor.timeZone).earliestOpenDate,
           ADDRESS_RADIUS_METRES,
         ]),
       };

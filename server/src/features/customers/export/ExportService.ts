@@ -3,7 +3,6 @@ import {
   type Contact,
   type CsvSeparator,
   type Customer,
-  getCompanyDate,
   LIMITS,
   type Site,
 } from '@spruceline/contract';
@@ -11,7 +10,7 @@ import { chunk, range } from 'es-toolkit';
 import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import { createCsvResponse, type CsvRow } from '../../../http/csvResponse';
-import { getZoneOffsets } from '../../accounts/zoneOffsets';
+import { getCompanyDates } from '../../accounts/companyDates';
 import { listCustomerIds, listCustomersByIds } from '../store/customerQueries';
 
 interface RowSource {
@@ -73,7 +72,7 @@ export class ExportService {
       listCustomerIds(transaction, actor.companyId),
     );
     return createCsvResponse({
-      baseName: `Customers ${getCompanyDate(Date.now(), getZoneOffsets(actor.timeZone))}`,
+      baseName: `Customers ${getCompanyDates(actor.timeZone).today}`,
       separator,
       header: Object.keys(GET_CELL_BY_HEADER),
       rows: this.generateRows(actor, customerIds),

@@ -24,7 +24,6 @@ import { CurrentActor, Roles } from '../../../http/access';
 import { Responds } from '../../../http/Responds';
 import { IdParam } from '../../../http/validation';
 import { ImportService } from './ImportService';
-import { ImportThread } from './ImportThread';
 import { readUpload } from './readUpload';
 
 function AcceptsTable(): MethodDecorator {
@@ -52,10 +51,7 @@ function AcceptsTable(): MethodDecorator {
 
 @Controller('customers/import')
 export class ImportController {
-  constructor(
-    private readonly imports: ImportService,
-    private readonly thread: ImportThread,
-  ) {}
+  constructor(private readonly imports: ImportService) {}
 
   @Post()
   @Roles('admin')
@@ -80,7 +76,7 @@ export class ImportController {
   async describeColumns(
     @Req() request: FastifyRequest,
   ): Promise<ImportColumns> {
-    return this.thread.describeColumns((await readUpload(request)).file);
+    return this.imports.describeColumns(await readUpload(request));
   }
 
   @Get(':id')

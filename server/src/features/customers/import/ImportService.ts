@@ -1,14 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import {
+  type ImportColumns,
   type ImportProgress,
   type ImportQuery,
   type ImportResult,
   LIMITS,
 } from '@spruceline/contract';
-import { chunk, Mutex } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
+import { FileQueue } from '../../../http/FileQueue';
 import { listCustomerIds, SELECT_CUSTOMERS } from '../store/customerQueries';
 import { CustomerStore } from '../store/CustomerStore';
 import { ImportThread } from './ImportThread';
@@ -37,7 +39,7 @@ async function createPlanRequest(
 @Injectable()
 export class ImportService {
   /** Imports wait here, where they hold no database connection. */
-  private readonly mutex = new Mutex();
+  private readonly queue = new FileQueue({ concurrency: 1 });
 
   constructor(
     private readonly database: Database,
@@ -45,19 +47,22 @@ export class ImportService {
     private readonly thread: ImportThread,
   ) {}
 
-  async importCustomers(
+  importCustomers(
     actor: UserActor,
     upload: ImportUpload,
     query: ImportQuery,
   ): Promise<ImportResult> {
-    await this.mutex.acquire();
-    try {
-      return await (query.dryRun
+    return this.queue.processFile(upload.file, () =>
+      query.dryRun
         ? this.previewImport(actor, upload)
-        : this.saveImport(actor, upload, query.importId));
-    } finally {
-      this.mutex.release();
-    }
+        : this.saveImport(actor, upload, query.importId),
+    );
+  }
+
+  describeColumns({ file }: ImportUpload): Promise<ImportColumns> {
+    return this.queue.processFile(file, () =>
+      this.thread.describeColumns(file),
+    );
   }
 
   getProgress(actor: UserActor, importId: string): Promise<ImportProgress> {
@@ -81,12 +86,13 @@ export class ImportService {
     );
   }
 
-  private saveImport(
+  private async saveImport(
     actor: UserActor,
     upload: ImportUpload,
     importId?: string,
   ): Promise<ImportResult> {
-    return this.database.runAs(actor, async transaction => {
+    let progressUpdate = Promise.resolve();
+    const result = await this.database.runAs(actor, async transaction => {
       const context = await this.store.beginWrite(transaction, actor, 'import');
       const request = await createPlanRequest(
         transaction,
@@ -100,10 +106,15 @@ export class ImportService {
         await this.store.executeBatch(transaction, actor, batch);
         savedCount += batch.customerCount;
         if (importId !== undefined) {
-          await this.saveProgress(actor, importId, savedCount);
+          // Not awaited: edits that wait for this import may hold every other connection.
+          progressUpdate = progressUpdate
+            .then(() => this.saveProgress(actor, importId, savedCount))
+            .catch(noop);
         }
       });
     });
+    await progressUpdate;
+    return result;
   }
 
   /** Uses a transaction of its own, so that it is visible before the import commits. */

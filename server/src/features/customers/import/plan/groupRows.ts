@@ -94,9 +94,9 @@ class GroupIndex {
   /** Call after the rows that can rename a customer were assigned. */
   indexNames(): void {
     for (const group of this.groups) {
-      this.getNamesakes(group.values.name ?? group.existing?.name ?? '').push(
-        group,
-      );
+      this.getGroupsByName(
+        group.values.name ?? group.existing?.name ?? '',
+      ).push(group);
     }
   }
 
@@ -108,20 +108,20 @@ class GroupIndex {
     if (row.name === '') {
       return { code: 'missing_name' };
     }
-    const namesakes = this.getNamesakes(row.name);
+    const sameNameGroups = this.getGroupsByName(row.name);
     // Different numbers never merge.
     const candidates = row.number
-      ? namesakes.filter(
+      ? sameNameGroups.filter(
           group => !group.values.number && !group.existing?.number,
         )
-      : namesakes;
+      : sameNameGroups;
     const [match, secondMatch] = narrowById(candidates, row.id);
     if (secondMatch) {
       return { code: 'ambiguous_name', value: row.name };
     }
     const group = match ?? createGroup(null);
     if (!match) {
-      namesakes.push(group);
+      sameNameGroups.push(group);
       this.groups.push(group);
     }
     if (row.number !== '') {
@@ -133,11 +133,11 @@ class GroupIndex {
     return addRow(group, { ...row, name: storedName || row.name });
   }
 
-  private getNamesakes(name: string): RowGroup[] {
+  private getGroupsByName(name: string): RowGroup[] {
     const key = foldText(name);
-    const namesakes = this.groupsByName.get(key) ?? [];
-    this.groupsByName.set(key, namesakes);
-    return namesakes;
+    const sameNameGroups = this.groupsByName.get(key) ?? [];
+    this.groupsByName.set(key, sameNameGroups);
+    return sameNameGroups;
   }
 }
 

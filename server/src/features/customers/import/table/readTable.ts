@@ -9,7 +9,7 @@ const ZIP_SIGNATURE = '504b0304';
 // The container of XLS files and of encrypted XLSX files.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
-/** Judges the format by the bytes, because file names are often wrong. */
+/** Detects the format from `bytes`, because file names are often wrong. */
 export async function readTable(bytes: Buffer): Promise<Table> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
