@@ -136,6 +136,31 @@ test('of 201 photos only the refused one is left on the phone', async () => {
   ]);
 }, 150_000);
 
+test('an upload on a job that was taken away fails, and goes once the job is given back', async () => {
+  const { company, admin, phone, job } = await createSyncFixture(server);
+  const restart = new Promise(resolve =>
+    phone.context.uploads.store.subscribe(() => {
+      phone.device.setOnline(false);
+      resolve(phone.restart());
+    }),
+  );
+  await phone.reportIrregularity(job.id, { hasPhoto: true });
+  await restart;
+  expect([...phone.writes, ...phone.uploads]).toHaveLength(2);
+  await admin.patch(`/jobs/${job.id}`, { workerIds: [company.cleanerB.id] });
+
+  phone.device.setOnline(true);
+  await phone.waitUntilLive();
+  await expect
+    .poll(() => phone.uploads[0].failure?.code, POLL)
+    .toBe('not_found');
+  await admin.patch(`/jobs/${job.id}`, { workerIds: [company.cleanerA.id] });
+
+  await expect
+    .poll(() => [...phone.writes, ...phone.uploads], POLL)
+    .toEqual([]);
+});
+
 test('an upload whose reply is lost is repeated and then leaves the phone', async () => {
   const { phone, job } = await createSyncFixture(server);
   phone.network.injectFault(UPLOAD_ROUTE, 'drop_reply');

@@ -43,7 +43,7 @@ export function UnsentItemRow({ row }: { row: UnsentRow }): ReactNode {
       ) : null}
       {failure && (
         <Text variant="caption" color="danger">
-          {failure.code === 'not_found' && !isChange
+          {['not_found', 'forbidden'].includes(failure.code) && !isChange
             ? t(
                 failure.isBlocking === false
                   ? 'row.taskRemoved'

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../device/Device';
 import { BackgroundTask } from '../BackgroundTask';
 import type { UserContext } from '../UserContext';
-import { isRetriedAutomatically } from './failures';
+import { isRetriedAutomatically, lacksJobAccess } from './failures';
 import { retryItems } from './outboxActions';
 import { reportProblems } from './reportProblems';
 import { getHoldMs } from './selectBatch';
@@ -62,13 +62,22 @@ export class OutboxSync {
 
   /** Retries refused work whose cause may be mended: all of it, or one job's. */
   retryRefusedWork(jobId?: string): void {
-    const writes = this.context.outbox
-      .getItems()
-      .filter(isRetriedAutomatically)
-      .filter(write => jobId === undefined || write.recordId === jobId);
+    const { outbox, uploads } = this.context;
+    const isSelected = (id: string): boolean =>
+      jobId === undefined || id === jobId;
+    const items = [
+      ...outbox
+        .getItems()
+        .filter(
+          write => isSelected(write.recordId) && isRetriedAutomatically(write),
+        ),
+      ...uploads
+        .getItems()
+        .filter(upload => isSelected(upload.jobId) && lacksJobAccess(upload)),
+    ];
     retryItems(
       this.context,
-      writes.map(write => write.id),
+      items.map(item => item.id),
     );
   }
 

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../../api/ApiError';
+import type { PendingUpload } from '../../store/PendingUpload';
 import type { Write, WriteFailure } from '../../store/Write';
 import { isJobWrite } from '../jobs/jobWrites';
 
@@ -30,6 +31,10 @@ export function createTaskFailure(write: Write, code: ErrorCode): WriteFailure {
   return code === 'not_found'
     ? { code, isBlocking: false }
     : createFailure(write, code);
+}
+
+export function lacksJobAccess({ failure }: PendingUpload): boolean {
+  return failure !== undefined && JOB_ACCESS_CODES.includes(failure.code);
 }
 
 export function isWaitingForAdmin(write: Write): boolean {

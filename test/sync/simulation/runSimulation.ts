@@ -6,6 +6,7 @@ import { getErrorCode } from '../../../src/api/ApiError';
 import { jobKeys } from '../../../src/sync/jobs/jobKeys';
 import { toJobSummary } from '../../../src/sync/jobs/jobLists';
 import { getStuckWrites } from '../../../src/sync/outbox/failures';
+import type { TestPhone } from '../../support/TestPhone';
 import { auditWrites, type Verdict } from './auditWrites';
 import {
   Simulation,
@@ -68,12 +69,14 @@ async function assertJobAgrees(
   }
 }
 
+function assertDrained(client: TestPhone) {
+  const items = JSON.stringify([...client.writes, ...client.uploads]);
+  assert.ok(client.isDrained(), `The outbox is not drained: ${items}`);
+}
+
 async function assertClientsAgree(simulation: Simulation) {
   const { clients, company, jobIds } = simulation;
-  assert.deepEqual(
-    clients.map(client => client.isDrained()),
-    [true, true, true],
-  );
+  clients.forEach(assertDrained);
   await Promise.all(
     clients.flatMap((_, index) =>
       jobIds.map(jobId => assertJobAgrees(simulation, index, jobId)),
@@ -91,10 +94,7 @@ async function assertClientsAgree(simulation: Simulation) {
     clients[2]!.events.map(event => event.seq),
     (await readEvents(simulation, customer)).map(event => event.seq),
   );
-  assert.deepEqual(
-    clients.map(client => client.isDrained()),
-    [true, true, true],
-  );
+  clients.forEach(assertDrained);
 }
 
 /** Ends all faults, and resolves to null once every client agrees with the server. */
