@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { camelCase, memoize, noop, zipObject } from 'es-toolkit';
+import { camelCase, memoize, noop } from 'es-toolkit';
 import type { PoolClient, QueryConfig } from 'pg';
 import type { EntityManager } from 'typeorm';
 import { coalesceWrites } from '../coalesceWrites';
@@ -9,6 +9,18 @@ const toPropertyName = memoize((columnName: string) => camelCase(columnName));
 const getStatementName = memoize((sql: string) =>
   createHash('sha1').update(sql).digest('hex'),
 );
+
+/** Copies of one template share a shape. V8 stores a wide object built key by key as a slow dictionary. */
+function toObjects(keys: string[], rows: unknown[][]): object[] {
+  const template = Object.fromEntries<unknown>(keys.map(key => [key, null]));
+  return rows.map(values => {
+    const row = { ...template };
+    keys.forEach((key, index) => {
+      row[key] = values[index];
+    });
+    return row;
+  });
+}
 
 /** A database connection. The rows of raw queries have camelCase keys. */
 export class Connection {
@@ -30,7 +42,7 @@ export class Connection {
       ...config,
     });
     const keys = fields.map(field => toPropertyName(field.name));
-    return rows.map(values => zipObject(keys, values) as Row);
+    return toObjects(keys, rows) as Row[];
   }
 }
 

@@ -5,6 +5,7 @@ import { ACCOUNT_ENTITIES } from '../features/accounts/entities';
 import { CUSTOMER_ENTITIES } from '../features/customers/entities';
 import { JOB_ENTITIES } from '../features/jobs/entities';
 import { ConfigurationError } from '../settings';
+import { parseInstant } from './parseInstant';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
 export const POOL_SIZE = 10;
@@ -18,14 +19,10 @@ class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
 /** Parses column values to the types of the contract. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (value: string) => Date =
-    pg.types.getTypeParser(TIMESTAMPTZ);
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
-  parsers.setTypeParser(TIMESTAMPTZ, value =>
-    parseTimestamp(value).toISOString(),
-  );
+  parsers.setTypeParser(TIMESTAMPTZ, parseInstant);
   return parsers;
 }
 

@@ -131,9 +131,9 @@ describe.each<[string, TestUser]>([
     );
   });
 
-  test('reads no task with actor.job_id set to the job', async () => {
+  test('reads no task with actor.job_ids set to the job', async () => {
     const rows = await server.database.runAs(user.actor, async transaction => {
-      await transaction.query(`SELECT set_config('actor.job_id', $1, true)`, [
+      await transaction.query(`SELECT set_config('actor.job_ids', $1, true)`, [
         job.id,
       ]);
       return transaction.query('SELECT 1 FROM task_entries');

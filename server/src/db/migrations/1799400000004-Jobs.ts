@@ -9,7 +9,7 @@ import {
 } from './policies';
 
 function createWriteCondition(jobIdColumn: string): string {
-  return `${jobIdColumn} = (SELECT actor_job_id())
+  return `${jobIdColumn} = ANY ((SELECT actor_job_ids())::uuid[])
     OR ${IS_ADMIN} OR (${IS_CLEANER} AND actor_is_assigned(${jobIdColumn}))`;
 }
 
@@ -53,14 +53,21 @@ export class Jobs1799400000004 extends ForwardMigration {
       RETURN EXISTS (SELECT FROM job_workers WHERE job_id = job AND user_id = actor_user_id());
     END $$;
 
-    -- The job in the setting actor.job_id, if the actor is assigned to it. Lets a
-    -- policy check the assignment once for a statement instead of once for each row.
-    CREATE FUNCTION actor_job_id() RETURNS uuid LANGUAGE plpgsql STABLE AS $$
+    -- The jobs in the comma-separated setting actor.job_ids that the actor is assigned to.
+    -- Lets a policy check an assignment once for a statement instead of once for each row.
+    CREATE FUNCTION actor_job_ids() RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
     DECLARE
-      job uuid := nullif(current_setting('actor.job_id', true), '');
+      job uuid;
+      assigned_jobs uuid[] := '{}';
     BEGIN
-      RETURN CASE WHEN job IS NOT NULL AND actor_role() = 'cleaner' AND actor_is_assigned(job) THEN job END;
+      FOREACH job IN ARRAY string_to_array(coalesce(current_setting('actor.job_ids', true), ''), ',') LOOP
+        IF actor_role() = 'cleaner' AND actor_is_assigned(job) THEN
+          assigned_jobs := assigned_jobs || job;
+        END IF;
+      END LOOP;
+      RETURN assigned_jobs;
     END $$;
+    CREATE FUNCTION actor_job_id() RETURNS uuid LANGUAGE sql STABLE RETURN (actor_job_ids())[1];
 
     CREATE TABLE repeats (
       id uuid PRIMARY KEY,
@@ -144,6 +151,7 @@ export class Jobs1799400000004 extends ForwardMigration {
     CREATE INDEX ON jobs (site_id, date);
     CREATE INDEX ON jobs (company_id, date) WHERE status IN ('scheduled', 'in_progress');
     CREATE INDEX ON jobs (company_id, customer_id, date) WHERE status = 'completed' AND NOT invoiced;
+    CREATE INDEX ON jobs (company_id, date) WHERE status = 'completed' AND NOT invoiced;
     CREATE INDEX ON jobs (company_id, date) WHERE time_flags <> '{}' AND time_note IS NULL;
     ${createPolicies('jobs', { select: `${IS_OWN_CUSTOMER} OR ${createWriteCondition('id')}`, insert: IS_ADMIN, update: createWriteCondition('id') })}
 
@@ -158,7 +166,7 @@ export class Jobs1799400000004 extends ForwardMigration {
     );
     CREATE INDEX ON job_workers (user_id, customer_id, site_id);
     CREATE INDEX ON job_workers (user_id, date);
-    ${createAdminPolicies('job_workers', MAY_READ)}
+    ${createAdminPolicies('job_workers', `(${IS_CLEANER} AND ${IS_OWN_ROW}) OR ${MAY_READ}`)}
 
     -- A former worker may still report the work that their device holds for the job.
     CREATE TABLE former_job_workers (
@@ -253,6 +261,7 @@ export class Jobs1799400000004 extends ForwardMigration {
       FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
     );
     CREATE INDEX ON sync_problems (company_id, dismissed, reported_at);
+    CREATE INDEX ON sync_problems (company_id, reported_at);
     CREATE INDEX ON sync_problems (job_id);
     ${createPolicies('sync_problems', { select: `${IS_ADMIN} OR ${IS_OWN_ROW}`, insert: MAY_REPORT, update: `${IS_ADMIN} OR ${MAY_REPORT}`, delete: IS_OWN_ROW })}
     CREATE FUNCTION job_has_unsynced_work(job uuid) RETURNS boolean

@@ -22,7 +22,7 @@ import {
   type JobFilter,
 } from '../jobs/jobListQuery';
 import { loadJobSummaries } from '../jobs/jobReads';
-import { findSyncProblems } from './syncProblemReads';
+import { findSyncProblemGroup } from './syncProblemReads';
 
 const GROUP_SIZE = 50;
 
@@ -107,11 +107,11 @@ export class AttentionService {
     };
     return this.database.readAs(actor, async transaction => ({
       irregularities: await findOpenIrregularities(transaction, actor),
-      failedUploads: await findSyncProblems(transaction, {
+      failedUploads: await findSyncProblemGroup(transaction, {
         ...problemFilter,
         isUpload: true,
       }),
-      syncProblems: await findSyncProblems(transaction, {
+      syncProblems: await findSyncProblemGroup(transaction, {
         ...problemFilter,
         isUpload: false,
       }),

@@ -90,7 +90,7 @@ export class SyncProblemsService {
   ): Promise<Page<SyncProblem>> {
     const before = decodeCursor(cursor, sortKeySchema);
     return this.database.readAs(actor, async transaction => {
-      const { items } = await findSyncProblems(transaction, {
+      const items = await findSyncProblems(transaction, {
         ...filter,
         companyId: actor.companyId,
         before,
@@ -127,7 +127,7 @@ export class SyncProblemsService {
         [id],
       );
       await this.marker.requestUpdates(transaction, rows);
-      const { items } = await findSyncProblems(transaction, {
+      const items = await findSyncProblems(transaction, {
         companyId: actor.companyId,
         id,
       });

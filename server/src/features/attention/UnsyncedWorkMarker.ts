@@ -45,7 +45,7 @@ export class UnsyncedWorkMarker implements OnModuleInit {
   private updateMark(jobId: string): Promise<void> {
     return this.database.runAs(SYSTEM_ACTOR, async transaction => {
       const job = await lockJob(transaction, jobId);
-      const { items } = await findSyncProblems(transaction, {
+      const items = await findSyncProblems(transaction, {
         companyId: job.companyId,
         jobId,
         isUpload: false,

@@ -95,12 +95,15 @@ export async function findJobPage(
     );
   }
   const direction = order === 'asc' ? 'ASC' : 'DESC';
-  const jobs = await query
+  const [sql, values] = query
+    .select('job.*')
     .orderBy(dateColumn, direction)
     .addOrderBy(START_TIME, direction)
     .addOrderBy('job.id', direction)
     .limit(limit + 1)
-    .getMany();
+    .getQueryAndParameters();
+  // TypeORM takes longer to build the entities of a full page than the query takes.
+  const jobs = await transaction.query<JobEntity>(sql, values);
   return toPage(jobs, limit, ({ date, startTime, id }) => ({
     date,
     time: startTime ?? END_OF_DAY,

@@ -1,5 +1,10 @@
-import type { Job, JobSummary } from '@spruceline/contract';
-import { groupBy, keyBy, uniq } from 'es-toolkit';
+import {
+  type Job,
+  type JobSummary,
+  type TaskEntry,
+  taskEntrySchema,
+} from '@spruceline/contract';
+import { groupBy, keyBy, snakeCase, uniq } from 'es-toolkit';
 import type { UserActor } from '../../db/Actor';
 import type { Transaction } from '../../db/Transaction';
 import { requireFound } from '../../http/ProblemError';
@@ -9,14 +14,8 @@ import type {
   JobEntity,
   JobWorkerEntity,
   SignatureEntity,
-  TaskEntryEntity,
 } from './entities';
-import {
-  toIrregularity,
-  toJobSummary,
-  toSignature,
-  toTaskEntry,
-} from './jobRecords';
+import { toIrregularity, toJobSummary, toSignature } from './jobRecords';
 import { readAccessNotes } from './readAccessNotes';
 import {
   redactIrregularity,
@@ -24,6 +23,8 @@ import {
   redactTask,
   type Viewer,
 } from './redaction';
+
+const TASK_COLUMNS = Object.keys(taskEntrySchema.shape).map(snakeCase).join();
 
 /** Keeps the order of `jobIds`, and omits the jobs that the policies hide. */
 export function readJobRows(
@@ -51,6 +52,22 @@ export async function loadJobSummaries(
   );
 }
 
+function readTasks(
+  transaction: Transaction,
+  jobIds: string[],
+): Promise<TaskEntry[]> {
+  // With this setting, the policy checks a cleaner's assignment for each job, not each task.
+  transaction.pipelineQuery(
+    transaction.query(`SELECT set_config('actor.job_ids', $1, true)`, [
+      jobIds.join(),
+    ]),
+  );
+  return transaction.query(
+    `SELECT ${TASK_COLUMNS} FROM task_entries WHERE job_id = ANY($1) ORDER BY sort_order`,
+    [jobIds],
+  );
+}
+
 /** Resolves to `jobs` with their entries, without `accessNotes` and `contact`. */
 export async function loadJobReports(
   transaction: Transaction,
@@ -58,27 +75,24 @@ export async function loadJobReports(
   viewer: Viewer,
 ): Promise<Job[]> {
   const jobIds = jobs.map(job => job.id);
-  const summaries = await loadJobSummaries(transaction, jobs, viewer);
-  const tasks = await transaction.query<TaskEntryEntity>(
-    'SELECT * FROM task_entries WHERE job_id = ANY($1) ORDER BY sort_order',
-    [jobIds],
-  );
-  const irregularities = await transaction.query<IrregularityEntity>(
-    'SELECT * FROM irregularities WHERE job_id = ANY($1) ORDER BY at, id',
-    [jobIds],
-  );
-  const signatures = await transaction.query<SignatureEntity>(
-    'SELECT * FROM signatures WHERE id = ANY($1)',
-    [jobs.flatMap(job => job.signatureId ?? [])],
-  );
+  const [summaries, irregularities, signatures, tasks] = await Promise.all([
+    loadJobSummaries(transaction, jobs, viewer),
+    transaction.query<IrregularityEntity>(
+      'SELECT * FROM irregularities WHERE job_id = ANY($1) ORDER BY at, id',
+      [jobIds],
+    ),
+    transaction.query<SignatureEntity>(
+      'SELECT * FROM signatures WHERE id = ANY($1)',
+      [jobs.flatMap(job => job.signatureId ?? [])],
+    ),
+    readTasks(transaction, jobIds),
+  ]);
   const tasksByJob = groupBy(tasks, row => row.jobId);
   const irregularitiesByJob = groupBy(irregularities, row => row.jobId);
   const signatureByJob = keyBy(signatures.map(toSignature), row => row.jobId);
   return summaries.map(job => ({
     ...job,
-    tasks: (tasksByJob[job.id] ?? []).map(row =>
-      redactTask(toTaskEntry(row), viewer),
-    ),
+    tasks: (tasksByJob[job.id] ?? []).map(task => redactTask(task, viewer)),
     irregularities: (irregularitiesByJob[job.id] ?? []).map(row =>
       redactIrregularity(toIrregularity(row, job), viewer),
     ),

@@ -55,7 +55,7 @@ const LOCK_JOB = `
   SELECT id, company_id, customer_id, site_id, site_name, date, status, revision, task_count, done_count,
     started_at, start_received_at, last_entry_at, finished_at, finished_by, time_flags,
     (SELECT json_build_object('lat', lat, 'lng', lng, 'address', address) FROM sites WHERE id = site_id) AS site,
-    set_config('actor.job_id', id::text, true)
+    set_config('actor.job_ids', id::text, true)
   FROM jobs WHERE id = $1 FOR NO KEY UPDATE`;
 
 // A statement of its own, so that its snapshot includes the previous lock holder's changes.
