@@ -121,13 +121,13 @@ describe('fields', () => {
   });
 
   test("a cleaner does not get a partner's position", async () => {
-    const otherCompany = await createTestCompany(server);
-    const sharedJob = await createCompletedJob(otherCompany, {
-      workerIds: [otherCompany.cleanerA.id, otherCompany.cleanerB.id],
+    const ownCompany = await createTestCompany(server);
+    const sharedJob = await createCompletedJob(ownCompany, {
+      workerIds: [ownCompany.cleanerA.id, ownCompany.cleanerB.id],
     });
 
     expect(
-      (await getJob(otherCompany.cleanerB, sharedJob)).tasks[0],
+      (await getJob(ownCompany.cleanerB, sharedJob)).tasks[0],
     ).toMatchObject({
       done: true,
       lat: null,
@@ -136,18 +136,18 @@ describe('fields', () => {
   });
 
   test('a cleaner gets access notes only while they have a current job at the site', async () => {
-    const otherCompany = await createTestCompany(server);
-    const pastJob = await createCompletedJob(otherCompany, {
-      date: addDays(otherCompany.today, -3),
+    const ownCompany = await createTestCompany(server);
+    const pastJob = await createCompletedJob(ownCompany, {
+      date: addDays(ownCompany.today, -3),
     });
-    await planJob(otherCompany, { workerIds: [otherCompany.cleanerB.id] });
-    expect(await getJob(otherCompany.cleanerA, pastJob)).not.toHaveProperty(
+    await planJob(ownCompany, { workerIds: [ownCompany.cleanerB.id] });
+    expect(await getJob(ownCompany.cleanerA, pastJob)).not.toHaveProperty(
       'accessNotes',
     );
 
-    await planJob(otherCompany, { date: addDays(otherCompany.today, 5) });
+    await planJob(ownCompany, { date: addDays(ownCompany.today, 5) });
 
-    expect((await getJob(otherCompany.cleanerA, pastJob)).accessNotes).toBe(
+    expect((await getJob(ownCompany.cleanerA, pastJob)).accessNotes).toBe(
       'Alarm code 4711',
     );
   });

@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type AreaType,
-  DAY_MS,
-  getCompanyDate,
-  type Role,
-} from '@spruceline/contract';
+import { type AreaType, DAY_MS, type Role } from '@spruceline/contract';
 import type { EntityTarget, ObjectLiteral } from 'typeorm';
 import { SYSTEM_ACTOR } from '../../src/db/Actor';
+import { getCompanyDates } from '../../src/features/accounts/companyDates';
 import { createSession } from '../../src/features/accounts/createSession';
 import {
   CompanyEntity,
   UserEntity,
 } from '../../src/features/accounts/entities';
-import { getZoneOffsets } from '../../src/features/accounts/zoneOffsets';
 import {
   AreaEntity,
   ContactEntity,
@@ -21,9 +16,8 @@ import {
 } from '../../src/features/customers/entities';
 import { Authenticator } from '../../src/http/Authenticator';
 import { createApiClient } from './apiClient';
+import { TEST_TIME_ZONE } from './dayChange';
 import type { TestServer } from './testServer';
-
-const TIME_ZONE = 'Europe/Berlin';
 
 const AREAS: { name: string; type: AreaType; defaultTasks: string[] }[] = [
   {
@@ -130,7 +124,7 @@ export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;
 export async function createTestCompany(server: TestServer) {
   const company = await insertRecord(server, CompanyEntity, {
     name: 'Clearview Cleaning',
-    timeZone: TIME_ZONE,
+    timeZone: TEST_TIME_ZONE,
     subscriptionUntil: new Date(Date.now() + 90 * DAY_MS).toISOString(),
   });
   const companyId = company.id;
@@ -163,6 +157,6 @@ export async function createTestCompany(server: TestServer) {
       },
     ),
   ]);
-  const today = getCompanyDate(Date.now(), getZoneOffsets(TIME_ZONE));
+  const { today } = getCompanyDates(company.timeZone);
   return { ...company, today, admin, cleanerA, cleanerB, customerX, customerY };
 }

@@ -10,6 +10,7 @@ import { SYSTEM_ACTOR } from '../../src/db/Actor';
 import { Database } from '../../src/db/Database';
 import { readSettings } from '../../src/settings';
 import { createApiClient } from './apiClient';
+import { waitForDayChange } from './dayChange';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -18,6 +19,7 @@ export async function startTestServer(
   adapters: Partial<Adapters> = {},
   environment: NodeJS.ProcessEnv = {},
 ) {
+  await waitForDayChange();
   const databaseName = `spruceline_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await createDatabase(
     databaseName,

@@ -7,8 +7,10 @@ interface CompanyDates {
   earliestOpenDate: string;
 }
 
-export function getCompanyDates(timeZone: string): CompanyDates {
-  const now = Date.now();
+export function getCompanyDates(
+  timeZone: string,
+  now: number = Date.now(),
+): CompanyDates {
   const zoneOffsets = getZoneOffsets(timeZone);
   return {
     today: getCompanyDate(now, zoneOffsets),
