@@ -2,7 +2,7 @@ const TEST_FILE = '\\.test\\.tsx?$';
 
 const NATIVE_ONLY_PACKAGES = [
   '@dr\\.pogodin/react-native-fs',
-  '@react-native-community/(geolocation|netinfo)',
+  '@react-native-community/(geolocation|image-editor|netinfo)',
   '@rnmapbox/maps',
   'react-native-(get-random-values|image-picker|keychain|mmkv|permissions|share)',
 ];

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@spruceline/contract';
 import type { ComponentType } from 'react';
+import type { ImageSourcePropType } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -55,7 +56,7 @@ export interface Camera {
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export interface ImageHandle {
-  source: { uri: string; headers?: Record<string, string> };
+  source: ImageSourcePropType;
   release(): void;
 }
 
@@ -77,6 +78,7 @@ export interface FileStore {
 }
 
 export interface SharedFile {
+/** A result of `toSafeFileName`. */
   fileName: string;
   mimeType: string;
   content: Blob;

@@ -4,7 +4,7 @@ import {
   Image,
   StyleSheet,
   View,
-  type ImageURISource,
+  type ImageSourcePropType,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -19,7 +19,7 @@ import { Touchable } from './Touchable';
 
 export interface ZoomableImageProps {
   /** Null shows `placeholder`. */
-  source: ImageURISource | null;
+  source: ImageSourcePropType | null;
   placeholder?: 'loading' | 'pending' | 'failed';
   label: string;
   /** A signature is shown whole and on white, in both themes. */
@@ -38,7 +38,7 @@ export function ZoomableImage({
   const { t } = useTranslation();
   const colors = useColors();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const [failedSource, setFailedSource] = useState<ImageURISource>();
+  const [failedSource, setFailedSource] = useState<ImageSourcePropType>();
   const frameStyle = [
     styles.frame,
     { backgroundColor: colors.surface, borderColor: colors.hairline },

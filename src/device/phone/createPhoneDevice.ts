@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import Geolocation from '@react-native-community/geolocation';
+import ImageEditor from '@react-native-community/image-editor';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking, Platform } from 'react-native';
 import * as picker from 'react-native-image-picker';
@@ -45,8 +46,7 @@ export async function createPhoneDevice(): Promise<Device> {
     ...stores,
     location: createPhoneLocation(Geolocation, locationPermission),
     camera: createPhoneCamera({
-      picker,
-      requestCameraAccess,
+      picker, editor: ImageEditor, requestCameraAccess,
       files,
       unlink: fileSystem.unlink,
     }),

@@ -1,3 +1,5 @@
+import type ImageEditor from '@react-native-community/image-editor';
+import { noop } from 'es-toolkit';
 import type * as ImagePicker from 'react-native-image-picker';
 import type { Camera, PhotoResult } from '../Device';
 import { PHOTO_JPEG_QUALITY, PHOTO_MAX_EDGE } from '../imageFormat';
@@ -14,45 +16,60 @@ const PICKER_OPTIONS = {
   includeBase64: true,
 } as const;
 
+/** JPEG's magic number in base64. The picker's `type` follows the file name. */
+const JPEG_PREFIX = '/9j/';
+
 interface PhoneCameraDependencies {
   picker: Pick<typeof ImagePicker, 'launchCamera' | 'launchImageLibrary'>;
-  requestCameraAccess(): Promise<boolean>;
+  editor: Pick<typeof ImageEditor, 'cropImage'>;
+requestCameraAccess(): Promise<boolean>;
   files: PhoneFileStore;
   unlink(uri: string): Promise<void>;
 }
 
-/** Reads the magic number: the picker returns the original if re-encoding fails. */
-function detectExtension(base64: string): 'jpg' | 'png' | null {
-  if (base64.startsWith('/9j/')) {
-    return 'jpg';
-  }
-  return base64.startsWith('iVBORw0KGg') ? 'png' : null;
-}
-
 export function createPhoneCamera({
   picker,
+  editor,
   requestCameraAccess,
   files,
   unlink,
 }: PhoneCameraDependencies): Camera {
-  async function savePhoto(
-    response: ImagePicker.ImagePickerResponse,
-  ): Promise<PhotoResult> {
-    if (response.didCancel) {
-      return { status: 'cancelled' };
+  function deleteCacheFile(uri: string): Promise<void> {
+    // `unlink` rejects if the system has already cleared the file.
+    return unlink(uri).catch(noop);
+  }
+
+  /** The picker keeps the format of a PNG, GIF or WebP. Resolves to base64. */
+  async function readAsJpeg(
+    uri: string,
+    { base64, width = 0, height = 0 }: ImagePicker.Asset,
+  ): Promise<string> {
+    if (base64?.startsWith(JPEG_PREFIX)) {
+      return base64;
     }
-    const { base64 = '', uri } = response.assets?.[0] ?? {};
-    if (uri) {
-      // `unlink` rejects if the system has already cleared the picker's file.
-      await unlink(uri).catch(() => {});
+    const jpeg = await editor.cropImage(uri, {
+      offset: { x: 0, y: 0 },
+      size: { width, height },
+      format: 'jpeg',
+      quality: PHOTO_JPEG_QUALITY,
+      includeBase64: true,
+    });
+    await deleteCacheFile(jpeg.uri);
+    return jpeg.base64;
+  }
+
+  async function savePhoto({ assets, didCancel }: ImagePicker.ImagePickerResponse): Promise<PhotoResult> {
+    const asset = assets?.[0];
+    if (!asset?.uri) {
+      return { status: didCancel ? 'cancelled' : 'failed' };
     }
-    const extension = detectExtension(base64);
-    if (extension === null) {
+    const base64 = await readAsJpeg(asset.uri, asset).catch(() => null);
+    await deleteCacheFile(asset.uri);
+    if (base64 === null) {
       return { status: 'failed' };
     }
     try {
-      const fileName = await files.saveImage(extension, base64);
-      return { status: 'picked', fileName };
+      return { status: 'picked', fileName: await files.saveJpeg(base64) };
     } catch {
       return { status: 'storage_full' };
     }

@@ -10,7 +10,7 @@ type FileSystem = Pick<
 
 export interface PhoneFileStore extends FileStore {
   /** Resolves to the new file's name. */
-  saveImage(extension: 'jpg' | 'png', base64: string): Promise<string>;
+  saveJpeg(base64: string): Promise<string>;
 }
 
 function createImageHandle(source: ImageHandle['source']): ImageHandle {
@@ -44,7 +44,7 @@ export function createPhoneFileStore(
   }
 
   return {
-    saveImage,
+ saveJpeg: base64 => saveImage('jpg', base64),
     savePng: base64 => saveImage('png', base64),
     // Android reports the upload of a missing file as a network error.
     async getUploadPart(name) {
@@ -63,7 +63,7 @@ export function createPhoneFileStore(
       }
       return createImageHandle({ uri });
     },
-    openRemoteImage: async ({ url, headers }) =>
-      createImageHandle({ uri: url, headers }),
+    // On Android, Image drops `headers` unless its source is an array.
+openRemoteImage: async ({ url, headers }) => createImageHandle([{ uri: url, headers }]),
   };
 }

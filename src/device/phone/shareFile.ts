@@ -5,7 +5,6 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type { SharedFile } from '../Device';
-import { toSafeFileName } from './toSafeFileName';
 
 function readBase64(content: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -22,7 +21,7 @@ function readBase64(content: Blob): Promise<string> {
 export async function shareFile(file: SharedFile): Promise<void> {
   // The library's Android file provider exposes only the cache directory.
   const directory = `${CachesDirectoryPath}/shared`;
-  const path = `${directory}/${toSafeFileName(file.fileName)}`;
+  const path = `${directory}/${file.fileName}`;
   await mkdir(directory);
   await writeFile(path, await readBase64(file.content), 'base64');
   await Share.open({
