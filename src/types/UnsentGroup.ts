@@ -36,6 +36,6 @@ export interface UnsentGroup {
   discardIds: string[];
   /** Whether admins have been told of this failed work on a job. */
   isReported: boolean;
-  /** Whether the work is sent by itself once an admin has mended the cause. */
+  /** Whether the work is sent by itself once an admin has removed the cause. */
   isWaitingForAdmin: boolean;
 }

@@ -15,7 +15,7 @@ import { createJobActions } from '../../src/sync/jobs/createJobActions';
 import { jobKeys, type JobFilter } from '../../src/sync/jobs/jobKeys';
 import { sortJobs, type JobPages } from '../../src/sync/jobs/jobLists';
 import { getJobView } from '../../src/sync/jobs/jobViews';
-import { getStuckWrites } from '../../src/sync/outbox/failures';
+import { getFailuresByWriteId } from '../../src/sync/outbox/writeOrder';
 import {
   createMemoryDevice,
   PNG_BASE64,
@@ -190,7 +190,7 @@ export class TestPhone {
   /** True when whatever is still unsent has failed or waits for a failed write. */
   isDrained() {
     return (
-      getStuckWrites(this.writes).size === this.writes.length &&
+      getFailuresByWriteId(this.writes).size === this.writes.length &&
       this.uploads.every(upload => upload.failure)
     );
   }

@@ -3,16 +3,21 @@ import { QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { planJob } from '../../server/test/support/jobFixture';
 import { startTestServer } from '../../server/test/support/testServer';
+import { toCustomerWrite } from '../../src/data/customers/customerWrites';
 import {
   discardItems,
-  enqueueWrites,
-} from '../../src/sync/outbox/outboxActions';
+  enqueueWrites, retryItems } from '../../src/sync/outbox/outboxActions';
 import { overlayRecords } from '../../src/sync/outbox/previews';
 import { createTestCompany } from '../../server/test/support/companyFixture';
 import { openPhone, POLL } from './syncFixture';
 
 const server = await startTestServer();
 const queryKey = ['customers'];
+
+function createAreaChange(siteId) {
+  const fields = { siteId, name: 'Kitchen', type: 'kitchen', defaultTasks: [] };
+  return { type: 'create_area', id: randomUUID(), fields };
+}
 
 async function createAdminFixture() {
   const company = await createTestCompany(server);
@@ -28,7 +33,11 @@ async function createAdminFixture() {
     };
     enqueueWrites(phone.context, [write]);
   }
-  return { company, admin: company.admin, phone, enqueueWrite };
+  function changeCustomer(...changes) {
+    const { id, name } = company.customerX;
+    enqueueWrites(phone.context, changes.map(change => toCustomerWrite(id, change, { subject: name })));
+  }
+  return { company, admin: company.admin, phone, enqueueWrite, changeCustomer };
 }
 
 test('a new name stays on screen from the save until after the refetch', async () => {
@@ -81,6 +90,28 @@ test('a site waits for the customer that it depends on', async () => {
   expect((await admin.get(`/sites/${siteId}`)).body).toMatchObject({
     customerId,
   });
+});
+
+test("a refused area does not hold up its customer's other edits", async () => {
+  const { company, admin, changeCustomer } = await createAdminFixture();
+  const readCustomer = async () => (await admin.get(`/customers/${company.customerX.id}`)).body;
+
+  changeCustomer(createAreaChange(randomUUID()), { type: 'update_customer', fields: { name: 'Alder & Wren' } });
+
+  await expect.poll(readCustomer, POLL).toMatchObject({ name: 'Alder & Wren' });
+});
+
+test('an area waits behind its refused site, and follows its retry', async () => {
+  const { admin, phone, changeCustomer } = await createAdminFixture();
+  const siteId = randomUUID();
+  phone.network.injectFault(/POST \/sites/, { problem: 'conflict' });
+  changeCustomer({ type: 'create_site', id: siteId, fields: { name: 'Chambers' } }, createAreaChange(siteId));
+  await expect.poll(() => phone.context.problemReports.getItems()[0]?.isSent, POLL).toBe(true);
+
+  retryItems(phone.context, [phone.writes[0].id]);
+
+  await expect.poll(() => phone.writes, POLL).toEqual([]);
+  expect((await admin.get(`/sites/${siteId}`)).body.areas).toHaveLength(1);
 });
 
 test('a refused deletion does not hold up the deactivation that follows', async () => {

@@ -56,15 +56,18 @@ export function toCustomerWrite(
   summary: WriteSummary,
 ): NewWrite {
   const request = toRequest(customerId, change);
+const id = 'id' in change ? change.id : customerId;
   return {
     ...request,
     recordId: customerId,
-    summary,
+partId: id === customerId ? undefined : id,
+dependsOn: change.type === 'create_area' ? [change.fields.siteId] : [],
+summary,
     previews: [
       {
         collection: COLLECTION,
-        id: 'id' in change ? change.id : customerId,
-        action: request.method === 'POST' ? 'create' : 'update',
+        id,
+action: request.method === 'POST' ? 'create' : 'update',
         fields: change,
       },
     ],

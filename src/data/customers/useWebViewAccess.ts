@@ -27,7 +27,7 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
   const user = users.find(candidate => candidate.email === email);
   const ownUser = user?.customerId === customerId ? user : undefined;
   // `recordId` keeps these in order with the edits of the contact.
-  const sharedFields = { recordId: customerId, invalidates: [['users']] };
+  const sharedFields = { recordId: customerId, dependsOn: [contact.id], invalidates: [['users']] };
 
   return {
     isKnown: users.length > 0,
@@ -40,7 +40,8 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
         const body = { active: true };
         enqueueWrite({
           ...sharedFields,
-          kind: 'user.update',
+          partId: id,
+kind: 'user.update',
           method: 'PATCH',
           path: `/users/${id}`,
           body,
@@ -67,7 +68,8 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
       };
       enqueueWrite({
         ...sharedFields,
-        kind: 'user.create',
+        partId: body.id,
+kind: 'user.create',
         method: 'POST',
         path: '/users',
         body,
@@ -80,7 +82,8 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
     revokeAccess({ id }) {
       enqueueWrite({
         ...sharedFields,
-        kind: 'user.delete',
+        partId: id,
+kind: 'user.delete',
         method: 'DELETE',
         path: `/users/${id}`,
         summary: { subject: name, detail: t('write.revoke') },

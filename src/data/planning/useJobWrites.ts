@@ -15,6 +15,7 @@ import {
   previewNewJob,
   previewWorkers,
 } from './jobPreviews';
+import { listPlanDependencies } from './listPlanDependencies';
 
 type JobReference = Pick<JobSummary, 'id' | 'siteName'> & Partial<JobSummary>;
 
@@ -54,10 +55,10 @@ export function useJobWrites(): JobWrites {
       path: `/jobs/${job.id}/${action}`,
       ...request,
       recordId: job.id,
-      dependsOn: [
-        ...(fields.tasks && job.customerId ? [job.customerId] : []),
-        ...(fields.workerIds ?? []),
-      ],
+      dependsOn: listPlanDependencies({
+        ...fields,
+        customerId: fields.tasks && job.customerId,
+      }),
       summary: { subject: job.siteName, detail: t(`writes.job.${action}`) },
       previews: [
         { collection: 'jobs', id: job.id, action: previewAction, fields },

@@ -11,6 +11,7 @@ import type { NewWrite } from '../../store/Write';
 import { jobKeys } from '../../sync/jobs/jobKeys';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import type { CustomerSite } from './jobPreviews';
+import { listPlanDependencies } from './listPlanDependencies';
 
 /** Each write is stored when it returns, or throws StorageFullError. */
 interface RepeatWrites {
@@ -58,7 +59,7 @@ export function useRepeatWrites(): RepeatWrites {
         method: 'POST',
         path: '/repeats',
         body: request,
-        dependsOn: [customer.id, ...request.workerIds],
+        dependsOn: listPlanDependencies(fields),
         previews: [
           { collection: 'repeats', id: request.id, action: 'create', fields },
         ],
@@ -72,7 +73,10 @@ export function useRepeatWrites(): RepeatWrites {
         method: 'PATCH',
         path: `/repeats/${id}`,
         body: edit,
-        dependsOn: [repeat.customerId, ...(edit.workerIds ?? [])],
+        dependsOn: listPlanDependencies({
+          ...edit,
+          customerId: repeat.customerId,
+        }),
         previews: [{ collection: 'repeats', id, action: 'update', fields }],
       });
     },

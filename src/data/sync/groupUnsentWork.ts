@@ -3,8 +3,9 @@ import type { PendingUpload } from '../../store/PendingUpload';
 import type { ProblemReport } from '../../store/ProblemReport';
 import type { Write } from '../../store/Write';
 import { isJobWrite } from '../../sync/jobs/jobWrites';
-import { getStuckWrites, isWaitingForAdmin } from '../../sync/outbox/failures';
+import { isWaitingForAdmin } from '../../sync/outbox/failures';
 import type { UnsentWork } from '../../sync/outbox/syncStates';
+import { getFailuresByWriteId } from '../../sync/outbox/writeOrder';
 import type { UnsentGroup, UnsentRow } from '../../types/UnsentGroup';
 
 function describeWrite(
@@ -33,8 +34,8 @@ function describeWrite(
   }
 }
 
-function toWriteRow(write: Write, isStuck: boolean): UnsentRow {
-  const pendingState = isStuck ? 'blocked' : 'waiting';
+function toWriteRow(write: Write, isBlocked: boolean): UnsentRow {
+  const pendingState = isBlocked ? 'blocked' : 'waiting';
   return {
     ...describeWrite(write),
     id: write.id,
@@ -82,7 +83,7 @@ export function groupUnsentWork(
   reports: readonly ProblemReport[],
 ): UnsentGroup[] {
   const unsentWrites = work.writes.filter(write => !write.isConfirmed);
-  const stuckWrites = getStuckWrites(unsentWrites);
+  const failures = getFailuresByWriteId(unsentWrites);
   const writesByRecord = groupBy(unsentWrites, write => write.recordId);
   const uploadsByRecord = groupBy(work.uploads, upload => upload.jobId);
   const recordIds = uniq([
@@ -96,14 +97,14 @@ export function groupUnsentWork(
     const items = [...writes, ...uploads];
     const failedItems = items.filter(item => item.failure);
     const discardedItems = writes.some(isWaitingForAdmin)
-      ? items.filter(item => item.failure || stuckWrites.has(item.id))
+      ? items.filter(item => item.failure || failures.has(item.id))
       : failedItems;
     return {
       recordId,
       subject: items[0]?.summary.subject ?? '',
       rows: [
         ...mergeTaskRows(
-          writes.map(write => toWriteRow(write, stuckWrites.has(write.id))),
+          writes.map(write => toWriteRow(write, failures.has(write.id))),
         ),
         ...uploads.map(toUploadRow),
       ],

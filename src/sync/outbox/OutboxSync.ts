@@ -60,7 +60,7 @@ export class OutboxSync {
     this.sendNow();
   }
 
-  /** Retries refused work whose cause may be mended: all of it, or one job's. */
+  /** Retries refused work whose cause may be removed: all of it, or one job's. */
   retryRefusedWork(jobId?: string): void {
     const { outbox, uploads } = this.context;
     const isSelected = (id: string): boolean =>

@@ -3,7 +3,7 @@ import type { PendingUpload } from '../../store/PendingUpload';
 import type { Write, WriteFailure } from '../../store/Write';
 import { isJobWrite } from '../jobs/jobWrites';
 
-/** These refuse all work on a job until an admin mends the cause. */
+/** These refuse all work on a job until an admin removes the cause. */
 const JOB_ACCESS_CODES: readonly ErrorCode[] = [
   'job_cancelled',
   'not_found',
@@ -46,26 +46,4 @@ export function isRetriedAutomatically(write: Write): boolean {
   return (
     isWaitingForAdmin(write) || write.failure?.code === 'subscription_inactive'
   );
-}
-
-/** Returns the failure that each failed or blocked write is stuck on, by id. */
-export function getStuckWrites(
-  writes: readonly Write[],
-): Map<string, WriteFailure> {
-  const failuresByRecord = new Map<string, WriteFailure>();
-  const failuresByWrite = new Map<string, WriteFailure>();
-  for (const write of writes.filter(({ isConfirmed }) => !isConfirmed)) {
-    const failure =
-      write.failure ??
-      [write.recordId, ...(write.dependsOn ?? [])]
-        .map(recordId => failuresByRecord.get(recordId))
-        .find(Boolean);
-    if (failure) {
-      failuresByWrite.set(write.id, failure);
-    }
-    if (failure?.isBlocking) {
-      failuresByRecord.set(write.recordId, failure);
-    }
-  }
-  return failuresByWrite;
 }

@@ -8,7 +8,7 @@ import type { PendingUpload } from '../../store/PendingUpload';
 import type { Write } from '../../store/Write';
 import { isJobWrite } from '../jobs/jobWrites';
 import type { UserContext } from '../UserContext';
-import { getStuckWrites } from './failures';
+import { getFailuresByWriteId } from './writeOrder';
 
 function toUnsyncedEntry(write: Write): UnsyncedEntry {
   const { subject, detail } = write.summary;
@@ -44,11 +44,11 @@ async function reportRecord(
     .getItems()
     .find(item => item.recordId === recordId);
   const reportedIds = new Set(report?.writeIds);
-  const stuckWrites = getStuckWrites(outbox.getItems());
+  const failures = getFailuresByWriteId(outbox.getItems());
   const writes = outbox
     .getItems()
     .filter(write => write.recordId === recordId && !write.isConfirmed)
-    .filter(({ id }) => stuckWrites.has(id) || reportedIds.has(id));
+    .filter(({ id }) => failures.has(id) || reportedIds.has(id));
   if (report && writes.length === 0) {
     await api.delete(`/sync-problems/${report.id}`);
     problemReports.remove([report.id]);

@@ -4,8 +4,8 @@ import { selectBatch } from './selectBatch';
 
 const BLOCKING_FAILURE = { code: 'conflict', isBlocking: true };
 
-function selectIds(writes) {
-  return selectBatch(writes, new Set())?.map(write => write.id);
+function selectIds(writes, skippedRecordIds = []) {
+  return selectBatch(writes, new Set(skippedRecordIds))?.map(write => write.id);
 }
 
 test("joins a job's ticks across the writes of other records", () => {
@@ -37,6 +37,33 @@ test('holds the writes that depend on a failed one, also indirectly', () => {
       { id: '4', recordId: 'template' },
     ]),
   ).toEqual(['4']);
+});
+
+test("holds a job's edit behind an unsent write that changes several jobs", () => {
+  const writes = [
+    { id: '1', recordId: 'invoicing', previews: [{ id: 'job' }] },
+    { id: '2', recordId: 'job' },
+  ];
+
+  expect(selectIds(writes, ['invoicing'])).toBeUndefined();
+});
+
+test('holds a change to a record that an unsent write depends on', () => {
+  const writes = [
+    { id: '1', recordId: 'job', dependsOn: ['worker'] },
+    { id: '2', recordId: 'worker' },
+  ];
+
+  expect(selectIds(writes, ['job'])).toBeUndefined();
+});
+
+test('sends a job that only shares a dependency with an unsent one', () => {
+  const writes = [
+    { id: '1', recordId: 'job', dependsOn: ['worker'] },
+    { id: '2', recordId: 'other', dependsOn: ['worker'] },
+  ];
+
+  expect(selectIds(writes, ['job'])).toEqual(['2']);
 });
 
 test('holds a write that waits for a fix, and the writes behind it', () => {

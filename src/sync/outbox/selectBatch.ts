@@ -3,6 +3,7 @@ import { takeWhile } from 'es-toolkit';
 import type { Write } from '../../store/Write';
 import { isTaskWrite } from '../jobs/jobWrites';
 import { FIRST_FIX_TIMEOUT_MS } from '../LocationTracker';
+import { getFailuresByWriteId, RecordLocks } from './writeOrder';
 
 /** The writes of one request. */
 export type Batch = [Write, ...Write[]];
@@ -32,22 +33,20 @@ export function selectBatch(
   writes: readonly Write[],
   skippedRecordIds: ReadonlySet<string>,
 ): Batch | null {
-  const blockedIds = new Set<string>();
+  const failures = getFailuresByWriteId(writes);
+  const locks = new RecordLocks();
   for (const [index, write] of writes.entries()) {
-    const { recordId, dependsOn, failure } = write;
-    if (write.isConfirmed || failure?.isBlocking === false) {
+    if (write.isConfirmed || failures.has(write.id)) {
       continue;
     }
     const mustWait =
-      failure !== undefined ||
-      skippedRecordIds.has(recordId) ||
-      blockedIds.has(recordId) ||
-      dependsOn?.some(id => blockedIds.has(id)) ||
+      skippedRecordIds.has(write.recordId) ||
+      locks.blocksWrite(write) ||
       getHoldMs(write) > 0;
     if (!mustWait) {
       return createBatch(write, writes.slice(index + 1));
     }
-    blockedIds.add(recordId);
+    locks.addWrite(write);
   }
   return null;
 }

@@ -5,7 +5,7 @@ import { countBy, omit } from 'es-toolkit';
 import { getErrorCode } from '../../../src/api/ApiError';
 import { jobKeys } from '../../../src/sync/jobs/jobKeys';
 import { toJobSummary } from '../../../src/sync/jobs/jobLists';
-import { getStuckWrites } from '../../../src/sync/outbox/failures';
+import { getFailuresByWriteId } from '../../../src/sync/outbox/writeOrder';
 import type { TestPhone } from '../../support/TestPhone';
 import { auditWrites, type Verdict } from './auditWrites';
 import {
@@ -130,7 +130,7 @@ async function auditPhone(
   const { admin, users } = simulation.company;
   const phone = simulation.clients[phoneIndex]!;
   const writes = simulation.recordedWrites[phoneIndex]!;
-  const stuckIds = new Set(getStuckWrites(phone.writes).keys());
+  const blockedIds = new Set(getFailuresByWriteId(phone.writes).keys());
   const events = await readEvents(simulation, admin);
   const jobs = await Promise.all(
     simulation.jobIds.map(jobId =>
@@ -142,7 +142,7 @@ async function auditPhone(
       writes.filter(write => write.recordId === job.id),
       users[phoneIndex]!.id,
       events.filter(event => event.jobId === job.id),
-      stuckIds,
+      blockedIds,
     ),
   );
   const imageVerdicts = writes.flatMap(
@@ -152,7 +152,7 @@ async function auditPhone(
       }
       const { targetId, kind, localPath } = attachment;
       if (
-        stuckIds.has(id) ||
+        blockedIds.has(id) ||
         phone.uploads.some(upload => upload.id === targetId)
       ) {
         return [phone.device.contents.files.has(localPath) ? 'failed' : 'lost'];
