@@ -6,6 +6,21 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const REAL_TIMER_APIS = [
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+  'setImmediate',
+  'clearImmediate',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'queueMicrotask',
+  'nextTick',
+  'hrtime',
+  'performance',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test', 'contract'],
@@ -15,6 +30,13 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['./test/support/jestSetup.ts'],
+  // Only Date is faked, so that no test depends on the day or crosses midnight.
+  fakeTimers: {
+    enableGlobally: true,
+    now: Date.parse('2027-03-10T12:00:00Z'),
+    advanceTimers: true,
+    doNotFake: REAL_TIMER_APIS,
+  },
   transform: {
     // Metro implements import() itself; Jest needs it compiled to require().
     '^.+\\.(js|ts|tsx)$': [

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMemoryDevice } from '../test/support/createMemoryDevice';
 import { createTestSession } from '../test/support/createTestSession';
+import { pressButton } from '../test/support/interactions';
 import { renderApp } from '../test/support/renderApp';
 
 test.each([
@@ -18,9 +19,7 @@ test.each([
 
 test('keeps the chosen theme across a restart', async () => {
   const { device } = await renderApp();
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Switch to dark theme' }),
-  );
+  await pressButton('Switch to dark theme');
   await screen.unmountAsync();
 
   await renderApp({

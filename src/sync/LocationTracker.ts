@@ -83,21 +83,28 @@ export class LocationTracker {
     return { at: new Date().toISOString(), ...this.getPosition() };
   }
 
-  /** Resolves to null after `timeoutMs`, or at once without a permission. */
-  waitForPosition(timeoutMs: number): Promise<Position | null> {
+  /**
+   * Resolves to the first fix that is more accurate than `targetAccuracy`, to the
+   * latest one or null after `timeoutMs`, and to null at once without a permission.
+   */
+  waitForPosition(
+    timeoutMs: number,
+    targetAccuracy = Infinity,
+  ): Promise<Position | null> {
     return new Promise(resolve => {
-      const finish = (): void => {
+      const endWait = (): void => {
         clearTimeout(timer);
         unsubscribe();
         resolve(this.getPosition());
         // The device may deliver a cached fix before its watch has returned.
         void Promise.resolve().then(stopWatch);
       };
-      const timer = setTimeout(finish, timeoutMs);
+      const timer = setTimeout(endWait, timeoutMs);
       const unsubscribe = this.store.subscribe(({ permission }) => {
         const mayGetFix = permission === null || permission === 'granted';
-        if (!mayGetFix || this.getPosition()) {
-          finish();
+        const accuracy = this.getPosition()?.accuracy ?? Infinity;
+        if (!mayGetFix || accuracy < targetAccuracy) {
+          endWait();
         }
       });
       const stopWatch = this.startWatch();

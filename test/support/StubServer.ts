@@ -3,6 +3,7 @@ import {
   type FeedEvent,
   type ProblemCode,
 } from '@spruceline/contract';
+import { waitFor } from '@testing-library/react-native';
 
 export interface StubRequest {
   /** For example `GET /jobs`. */
@@ -40,6 +41,23 @@ export class StubServer {
 
   get isJoined() {
     return this.sendFrame !== undefined;
+  }
+
+  /** Returns the route and body of each request that is not a GET. */
+  listWrites() {
+    return this.requests
+      .filter(({ route }) => !route.startsWith('GET'))
+      .map(({ route, body }) => [route, body]);
+  }
+
+  waitForRequestBody(route: string) {
+    return waitFor(() => {
+      const request = this.requests.find(
+        candidate => candidate.route === route,
+      );
+      expect(request).toBeDefined();
+      return request!.body;
+    });
   }
 
   sendEvents(...events: FeedEvent[]) {

@@ -1,15 +1,18 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 export async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** A dialog's button follows the button of the same name that opened it. */
+export async function pressDialogButton(name: string) {
+  await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1)!);
 }

@@ -9,7 +9,7 @@ import { StubServer, type StubRoutes } from './StubServer';
 /** The first screen of a run waits for its modules to be compiled. */
 const FIRST_SCREEN_TIMEOUT_MS = 150_000;
 
-interface Options extends Partial<AppProps> {
+export interface RenderOptions extends Partial<AppProps> {
   /** Omit it to start signed out. */
   session?: Session;
   /** The screen to open, relative to /app/. */
@@ -26,7 +26,7 @@ export async function renderApp({
   device = createMemoryDevice(),
   serverUrl = 'https://spruceline.test',
   ...appProps
-}: Options = {}) {
+}: RenderOptions = {}) {
   const server = new StubServer({
     ...(session && { 'GET /auth/session': session }),
     ...routes,

@@ -2,6 +2,7 @@ import { emailSchema, idSchema, nameSchema } from '@spruceline/contract';
 import { screen, userEvent } from '@testing-library/react-native';
 import { useFormik } from 'formik';
 import * as z from 'zod';
+import { pressButton } from '../../../test/support/interactions';
 import { renderUi } from '../../../test/support/renderUi';
 import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
@@ -37,10 +38,6 @@ function ContactForm(values) {
       <Button label="Save" onPress={form.submitForm} />
     </>
   );
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test.each([

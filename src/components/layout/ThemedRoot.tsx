@@ -5,6 +5,7 @@ import {
   StatusBar,
   StyleSheet,
   useColorScheme,
+  View,
 } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +50,8 @@ export function ThemedRoot({ children }: PropsWithChildren): ReactNode {
           },
         ]}
       >
-        {children}
+        {/* An absolute child, such as the toast, ignores its parent's padding. */}
+        <View style={styles.root}>{children}</View>
       </KeyboardAvoidingView>
     </PaperProvider>
   );

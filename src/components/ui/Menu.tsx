@@ -11,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+/** An action may open a dialog, which iOS cannot present while it dismisses the menu. */
+const ACTION_DELAY_MS = 100;
 
 export interface MenuOption<Value> {
   value: Value;
@@ -48,6 +50,15 @@ export function Menu<Value>({
       )
     : options;
 
+  function selectOption(value: Value): void {
+    onClose();
+    if (selection) {
+      onSelect(value);
+    } else {
+      setTimeout(() => onSelect(value), ACTION_DELAY_MS);
+    }
+  }
+
   return (
     <Popover title={title} anchorRef={anchorRef} onClose={onClose}>
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
@@ -70,10 +81,7 @@ export function Menu<Value>({
             <Touchable
               role={selection ? 'radio' : 'button'}
               aria-checked={isSelected}
-              onPress={() => {
-                onClose();
-                onSelect(option.value);
-              }}
+              onPress={() => selectOption(option.value)}
               style={[
                 styles.option,
                 isSelected && { backgroundColor: colors.surface },

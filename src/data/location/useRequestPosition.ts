@@ -1,3 +1,4 @@
+import { ADDRESS_RADIUS_METRES } from '@spruceline/contract';
 import { useCallback } from 'react';
 import {
   FIRST_FIX_TIMEOUT_MS,
@@ -9,15 +10,20 @@ type PositionResult =
   | { status: 'found'; position: Position }
   | { status: 'denied' | 'unavailable' };
 
-/** Returns a function that asks for the permission and waits for one fix. */
+/** Returns a function that asks for the permission and waits for an accurate fix. */
 export function useRequestPosition(): () => Promise<PositionResult> {
   const { locationTracker } = useClient();
   return useCallback(async () => {
     if ((await locationTracker.requestPermission()) !== 'granted') {
       return { status: 'denied' };
     }
-    const position =
-      await locationTracker.waitForPosition(FIRST_FIX_TIMEOUT_MS);
-    return position ? { status: 'found', position } : { status: 'unavailable' };
+    // A phone's first fix comes from the cell network, and GPS refines it.
+    const position = await locationTracker.waitForPosition(
+      FIRST_FIX_TIMEOUT_MS,
+      ADDRESS_RADIUS_METRES,
+    );
+    return position && position.accuracy < ADDRESS_RADIUS_METRES
+      ? { status: 'found', position }
+      : { status: 'unavailable' };
   }, [locationTracker]);
 }

@@ -1,12 +1,16 @@
 import type { Role } from '@spruceline/contract';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestSession } from '../../../test/support/createTestSession';
-import { fillField, pressButton } from '../../../test/support/interactions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+} from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   createProblemResponse,
   type StubRoutes,
-  type StubServer,
 } from '../../../test/support/StubServer';
 
 async function renderAccount(role: Role, routes?: StubRoutes) {
@@ -14,19 +18,7 @@ async function renderAccount(role: Role, routes?: StubRoutes) {
   session.user.hasPassword = true;
   const app = await renderApp({ session, path: 'account', routes });
   await screen.findByText('Profile');
-  return app;
-}
-
-function expectRequestBody(
-  server: StubServer,
-  routePattern: RegExp,
-  body: object,
-) {
-  return waitFor(() =>
-    expect(
-      server.requests.find(({ route }) => routePattern.test(route))?.body,
-    ).toEqual(body),
-  );
+  return { ...app, companyId: session.company.id };
 }
 
 async function renameOffline() {
@@ -75,10 +67,12 @@ test('a language applies to the screen and is stored for mails', async () => {
   const { server } = await renderAccount('cleaner', { 'PATCH /auth/me': {} });
 
   await pressButton('Language: Automatic');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+  await pressControl('radio', 'Español');
 
   expect(await screen.findByText('Idioma y tema')).toBeVisible();
-  await expectRequestBody(server, /^PATCH \/auth\/me/, { language: 'es' });
+  expect(await server.waitForRequestBody('PATCH /auth/me')).toEqual({
+    language: 'es',
+  });
 });
 
 test('a wrong current password is marked, and the new one is kept', async () => {
@@ -103,26 +97,24 @@ test('signing out everywhere needs the server, and keeps the session without it'
   await renderAccount('cleaner');
   await pressButton('Sign out everywhere');
 
-  await userEvent.press(
-    screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!,
-  );
+  await pressDialogButton('Sign out');
 
   expect(await screen.findByText(/needs a connection/)).toBeVisible();
 });
 
 test('editing the company sends only the changed field', async () => {
-  const { server } = await renderAccount('admin', {
+  const { server, companyId } = await renderAccount('admin', {
     'GET /time-zones': { timeZones: ['Africa/Lagos', 'America/New_York'] },
   });
   await pressButton(/Brightwell Cleaning/);
   await pressButton('Time zone: Africa/Lagos');
-  await userEvent.press(
-    await screen.findByRole('radio', { name: 'America/New York' }),
-  );
+  await pressControl('radio', 'America/New York');
 
   await pressButton('Save');
 
-  await expectRequestBody(server, /^PATCH \/companies/, {
+  expect(
+    await server.waitForRequestBody(`PATCH /companies/${companyId}`),
+  ).toEqual({
     timeZone: 'America/New_York',
   });
 });

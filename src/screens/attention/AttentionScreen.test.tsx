@@ -1,22 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  enterText,
-  pressControl,
-} from '../../../test/support/renderCleanerApp';
-import {
+  ANA,
   createIrregularity,
   createSyncProblem,
-  renderOfficeApp,
-} from '../../../test/support/renderOfficeApp';
+} from '../../../test/support/adminFixtures';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+} from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 
 const NOTE_LABEL = 'What was done? (optional)';
 
 async function openResolveDialog() {
-  const app = await renderOfficeApp('attention', {
+  const app = await renderAdminApp('attention', {
     attention: { irregularities: [createIrregularity()] },
   });
-  await pressControl('button', /The tap is leaking/);
-  await pressControl('button', 'Resolve');
+  await pressButton(/The tap is leaking/);
+  await pressButton('Resolve');
   return app;
 }
 
@@ -25,11 +27,11 @@ test('assigning a worker again keeps the job’s other workers', async () => {
     code: 'not_found',
     remedy: 'assign_worker',
   });
-  const { server } = await renderOfficeApp('attention', {
+  const { server } = await renderAdminApp('attention', {
     attention: { syncProblems: [problem] },
   });
 
-  await pressControl('button', 'Assign again');
+  await pressButton('Assign again');
 
   await waitFor(() =>
     expect(server.requests).toContainEqual({
@@ -41,17 +43,17 @@ test('assigning a worker again keeps the job’s other workers', async () => {
 });
 
 test('a remedy that waits in the outbox shows as not synced', async () => {
-  await renderOfficeApp('attention', {
+  await renderAdminApp('attention', {
     attention: { syncProblems: [createSyncProblem()] },
   });
 
-  await pressControl('button', 'Reinstate job');
+  await pressButton('Reinstate job');
 
   expect(await screen.findByText('Not synced')).toBeOnTheScreen();
 });
 
 test('a problem without a remedy shows its cause and its work', async () => {
-  await renderOfficeApp('attention', {
+  await renderAdminApp('attention', {
     attention: {
       syncProblems: [
         createSyncProblem({ code: 'job_completed', remedy: 'none' }),
@@ -73,7 +75,7 @@ test('a failed upload names whom to ask', async () => {
     entries: [],
   });
 
-  await renderOfficeApp('attention', {
+  await renderAdminApp('attention', {
     attention: { failedUploads: [problem] },
   });
 
@@ -85,8 +87,8 @@ test('a failed upload names whom to ask', async () => {
 test('a resolution shows before the server has it', async () => {
   await openResolveDialog();
 
-  await enterText(NOTE_LABEL, 'Plumber booked');
-  await pressControl('button', 'Mark resolved');
+  await fillField(NOTE_LABEL, 'Plumber booked');
+  await pressButton('Mark resolved');
 
   expect(await screen.findByText('Plumber booked')).toBeOnTheScreen();
 });
@@ -94,8 +96,8 @@ test('a resolution shows before the server has it', async () => {
 test('a note that is too long is marked', async () => {
   await openResolveDialog();
 
-  await enterText(NOTE_LABEL, 'x'.repeat(1001));
-  await pressControl('button', 'Mark resolved');
+  await fillField(NOTE_LABEL, 'x'.repeat(1001));
+  await pressButton('Mark resolved');
 
   expect(
     await screen.findByText(/Use at most 1,?000 characters/),
@@ -105,9 +107,9 @@ test('a note that is too long is marked', async () => {
 test('closing the dialog keeps the typed note', async () => {
   await openResolveDialog();
 
-  await enterText(NOTE_LABEL, 'Plumber booked');
-  await pressControl('button', 'Cancel');
-  await pressControl('button', 'Resolve');
+  await fillField(NOTE_LABEL, 'Plumber booked');
+  await pressButton('Cancel');
+  await pressButton('Resolve');
 
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
     'Plumber booked',
@@ -118,11 +120,51 @@ test('a full storage is reported, and the note is kept', async () => {
   const { device } = await openResolveDialog();
   device.isStorageFull = true;
 
-  await enterText(NOTE_LABEL, 'Plumber booked');
-  await pressControl('button', 'Mark resolved');
+  await fillField(NOTE_LABEL, 'Plumber booked');
+  await pressButton('Mark resolved');
 
   expect(await screen.findByText(/the device is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
     'Plumber booked',
   );
+});
+
+test('Reactivate worker activates the worker whose work was refused', async () => {
+  const problem = createSyncProblem({
+    userId: ANA.id,
+    remedy: 'reactivate_worker',
+  });
+  const { server } = await renderAdminApp('attention', {
+    attention: { syncProblems: [problem] },
+  });
+
+  await pressButton('Reactivate worker');
+
+  expect(await server.waitForRequestBody(`PATCH /users/${ANA.id}`)).toEqual({
+    active: true,
+  });
+});
+
+test('Renew subscription opens the subscription', async () => {
+  const problem = createSyncProblem({ remedy: 'renew_subscription' });
+  await renderAdminApp('attention', { attention: { syncProblems: [problem] } });
+
+  await pressButton('Renew subscription');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Subscription' }),
+  ).toBeOnTheScreen();
+});
+
+test('a dismissed problem leaves the list and is sent', async () => {
+  const problem = createSyncProblem();
+  const { server } = await renderAdminApp('attention', {
+    attention: { syncProblems: [problem] },
+  });
+
+  await pressButton('Dismiss');
+  await pressDialogButton('Dismiss');
+
+  expect(screen.queryByText('Mop floor')).toBeNull();
+  await server.waitForRequestBody(`POST /sync-problems/${problem.id}/dismiss`);
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createTestJob } from '../../../test/support/createTestJob';
 import { createTestSession } from '../../../test/support/createTestSession';
+import { pressButton } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   createCleanerJob,
-  pressControl,
   renderCleanerApp,
 } from '../../../test/support/renderCleanerApp';
 import { getMonthRange } from '../../i18n/getMonthRange';
@@ -39,7 +39,7 @@ it('shows the previous month on request', async () => {
     createCleanerJob({ status: 'completed', date }),
   ]);
   await screen.findByText('No completed jobs in this month');
-  await pressControl('button', 'Previous month');
+  await pressButton('Previous month');
 
   expect(await screen.findByText('Harbour House')).toBeOnTheScreen();
 });

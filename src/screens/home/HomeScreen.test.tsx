@@ -1,15 +1,15 @@
 import { DAY_MS } from '@spruceline/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../../../test/support/renderCleanerApp';
 import {
   createIrregularity,
-  createOfficeJob,
+  createPlannedJob,
   createSyncProblem,
-  renderOfficeApp,
-} from '../../../test/support/renderOfficeApp';
+} from '../../../test/support/adminFixtures';
+import { pressButton } from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 import { createProblemResponse } from '../../../test/support/StubServer';
 
-const job = createOfficeJob({ status: 'in_progress' });
+const job = createPlannedJob({ status: 'in_progress' });
 
 async function sendEvent(server, seq: number, fields) {
   await waitFor(() => expect(server.isJoined).toBe(true));
@@ -27,7 +27,7 @@ async function sendEvent(server, seq: number, fields) {
 }
 
 test('shows the counts of the day', async () => {
-  await renderOfficeApp('home', {
+  await renderAdminApp('home', {
     dashboard: { pendingCount: 11, inProgressCount: 4, completedCount: 17 },
   });
 
@@ -37,7 +37,7 @@ test('shows the counts of the day', async () => {
 });
 
 test('a tick moves its job without a new dashboard', async () => {
-  const { server } = await renderOfficeApp('home', {
+  const { server } = await renderAdminApp('home', {
     dashboard: { runningJobs: [job] },
   });
   await screen.findByText(/^0 of 3/);
@@ -70,17 +70,17 @@ test.each([
     ...steps,
   };
 
-  await renderOfficeApp('home', { dashboard: { setup } });
+  await renderAdminApp('home', { dashboard: { setup } });
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('the bell counts every kind of problem', async () => {
-  await renderOfficeApp('home', {
+  await renderAdminApp('home', {
     attention: {
       irregularities: [createIrregularity()],
       syncProblems: [createSyncProblem()],
-      missingReports: [createOfficeJob()],
+      missingReports: [createPlannedJob()],
     },
   });
 
@@ -90,7 +90,7 @@ test('the bell counts every kind of problem', async () => {
 });
 
 test('warns in the last days of the subscription', async () => {
-  await renderOfficeApp('home', {
+  await renderAdminApp('home', {
     company: {
       subscriptionUntil: new Date(Date.now() + 3 * DAY_MS).toISOString(),
     },
@@ -100,7 +100,7 @@ test('warns in the last days of the subscription', async () => {
 });
 
 test('keeps its links when the counts cannot be loaded', async () => {
-  await renderOfficeApp('home', {
+  await renderAdminApp('home', {
     routes: { 'GET /dashboard': () => createProblemResponse('conflict') },
   });
 
@@ -111,21 +111,21 @@ test('keeps its links when the counts cannot be loaded', async () => {
 });
 
 test('the alert of a new irregularity can be closed', async () => {
-  const { server } = await renderOfficeApp('more');
+  const { server } = await renderAdminApp('more');
 
   await sendEvent(server, 1, {
     type: 'irregularity_created',
     irregularity: createIrregularity(),
   });
   expect(await screen.findByText('The tap is leaking')).toBeOnTheScreen();
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(screen.queryByText('The tap is leaking')).toBeNull();
 });
 
 test('the alert ends when another admin resolves the irregularity', async () => {
   const irregularity = createIrregularity();
-  const { server } = await renderOfficeApp('more');
+  const { server } = await renderAdminApp('more');
   await sendEvent(server, 1, { type: 'irregularity_created', irregularity });
   await screen.findByText('New irregularity');
 

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryDevice } from '../../../test/support/createMemoryDevice';
 import {
-  createCleanerJob,
-  enterText,
+  fillField,
+  pressButton,
   pressControl,
+} from '../../../test/support/interactions';
+import {
+  createCleanerJob,
   renderCleanerApp,
 } from '../../../test/support/renderCleanerApp';
 
@@ -17,36 +20,38 @@ function renderForm(device?) {
 async function renderFilledForm() {
   const app = await renderForm();
   await pressControl('radio', 'Damage');
-  await enterText('Description', DESCRIPTION);
+  await fillField('Description', DESCRIPTION);
   await pressControl('radio', 'High');
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   return app;
 }
 
 it('sends an irregularity before the job is started', async () => {
-  const { waitForRequestBody } = await renderFilledForm();
-  await pressControl('button', 'Send');
+  const { server } = await renderFilledForm();
+  await pressButton('Send');
 
-  expect(await waitForRequestBody('POST /irregularities')).toMatchObject({
-    jobId: job.id,
-    category: 'damage',
-    severity: 'high',
-    description: DESCRIPTION,
-    hasPhoto: true,
-  });
+  expect(await server.waitForRequestBody('POST /irregularities')).toMatchObject(
+    {
+      jobId: job.id,
+      category: 'damage',
+      severity: 'high',
+      description: DESCRIPTION,
+      hasPhoto: true,
+    },
+  );
 });
 
 it('requires a category and a description', async () => {
   await renderForm();
-  await pressControl('button', 'Send');
+  await pressButton('Send');
 
   expect(await screen.findAllByText('This is required.')).toHaveLength(2);
 });
 
 it('keeps an overlong description and names the limit', async () => {
   await renderForm();
-  await enterText('Description', 'x'.repeat(1001));
-  await pressControl('button', 'Send');
+  await fillField('Description', 'x'.repeat(1001));
+  await pressButton('Send');
 
   expect(
     await screen.findByText(/at most 1,?000 characters/),
@@ -64,7 +69,7 @@ it('restores the draft from Today after the app was ended', async () => {
     [job],
     createMemoryDevice({ contents: device.contents }),
   );
-  await pressControl('button', /Unfinished irregularity report/);
+  await pressButton(/Unfinished irregularity report/);
 
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue(
     DESCRIPTION,
@@ -77,7 +82,7 @@ it('restores the draft from Today after the app was ended', async () => {
 
 it('offers no draft after sending', async () => {
   await renderFilledForm();
-  await pressControl('button', 'Send');
+  await pressButton('Send');
   await screen.findByRole('heading', { name: 'Today' });
 
   expect(screen.queryByText('Unfinished irregularity report')).toBeNull();
@@ -85,8 +90,8 @@ it('offers no draft after sending', async () => {
 
 it('deletes the draft and its photo on Discard', async () => {
   const { device } = await renderFilledForm();
-  await pressControl('button', 'Discard');
-  await pressControl('button', 'Discard report');
+  await pressButton('Discard');
+  await pressButton('Discard report');
   await screen.findByRole('heading', { name: 'Today' });
 
   expect(screen.queryByText('Unfinished irregularity report')).toBeNull();
@@ -96,7 +101,7 @@ it('deletes the draft and its photo on Discard', async () => {
 it('keeps the form open when storage is full', async () => {
   const { device } = await renderFilledForm();
   device.isStorageFull = true;
-  await pressControl('button', 'Send');
+  await pressButton('Send');
 
   expect(await screen.findByText(/the device is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Description')).toHaveDisplayValue(DESCRIPTION);
@@ -105,8 +110,8 @@ it('keeps the form open when storage is full', async () => {
 it('asks before leaving a draft that could not be stored', async () => {
   const { device } = await renderForm();
   device.isStorageFull = true;
-  await enterText('Description', DESCRIPTION);
-  await pressControl('button', 'Back');
+  await fillField('Description', DESCRIPTION);
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -117,8 +122,8 @@ it('links to the system settings when the camera is denied', async () => {
     openSystemSettings: jest.fn(),
   });
   await renderForm(device);
-  await pressControl('button', 'Take photo');
-  await pressControl('button', 'Open settings');
+  await pressButton('Take photo');
+  await pressButton('Open settings');
 
   expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createPlannedJob } from '../../../test/support/adminFixtures';
 import type { TestJobFields } from '../../../test/support/createTestJob';
-import { pressControl } from '../../../test/support/renderCleanerApp';
-import {
-  createPlannedJob,
-  renderPlanningApp,
-} from '../../../test/support/renderPlanningApp';
+import { pressButton } from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 
 const ACTIONS = ['Edit', 'Cancel job', 'Close job', 'Reinstate'];
 const WORKED: TestJobFields = {
@@ -14,7 +12,7 @@ const WORKED: TestJobFields = {
 
 async function renderReport(fields: TestJobFields) {
   const job = createPlannedJob(fields);
-  const app = await renderPlanningApp(`jobs/${job.id}`, { jobs: [job] });
+  const app = await renderAdminApp(`jobs/${job.id}`, { jobs: [job] });
   await screen.findByRole('button', { name: 'Duplicate' });
   return { ...app, job };
 }
@@ -39,23 +37,23 @@ it.each<[string, TestJobFields, string[]]>([
 it('shows a closed job as completed before the server answers', async () => {
   await renderReport(WORKED);
 
-  await pressControl('button', 'Close job');
-  await pressControl('button', /Phone lost/);
+  await pressButton('Close job');
+  await pressButton(/Phone lost/);
 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
   expect(screen.getByText('Not synced')).toBeOnTheScreen();
 });
 
 it('dismisses Check times with a note', async () => {
-  const { job, waitForRequestBody } = await renderReport({
+  const { job, server } = await renderReport({
     ...WORKED,
     timeFlags: ['clock_ahead'],
   });
 
-  await pressControl('button', 'Dismiss with a note');
-  await pressControl('button', /clock was wrong/);
+  await pressButton('Dismiss with a note');
+  await pressButton(/clock was wrong/);
 
-  expect(await waitForRequestBody(`PATCH /jobs/${job.id}`)).toEqual({
+  expect(await server.waitForRequestBody(`PATCH /jobs/${job.id}`)).toEqual({
     timeNote: "The phone's clock was wrong",
   });
   expect(screen.getByText('Times checked')).toBeOnTheScreen();

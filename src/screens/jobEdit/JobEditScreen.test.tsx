@@ -1,29 +1,30 @@
 import { addDays, type CreateJob, type Repeat } from '@spruceline/contract';
 import { screen } from '@testing-library/react-native';
 import {
-  enterText,
-  pressControl,
-} from '../../../test/support/renderCleanerApp';
-import {
   ANA,
   BRUNO,
   createPlannedJob,
-  renderPlanningApp,
-} from '../../../test/support/renderPlanningApp';
+} from '../../../test/support/adminFixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 
 const job = createPlannedJob({ note: '' });
 
 describe('a new job', () => {
   it("has the site's default tasks, less the deselected and plus the added ones", async () => {
-    const app = await renderPlanningApp('jobs/edit');
+    const { server } = await renderAdminApp('jobs/edit');
 
     await pressControl('checkbox', 'Bruno Kowalski');
     await pressControl('checkbox', 'Empty bins');
-    await pressControl('button', 'Add a task');
-    await enterText('What is to be done?', ' Descale kettle ');
-    await pressControl('button', 'Save');
+    await pressButton('Add a task');
+    await fillField('What is to be done?', ' Descale kettle ');
+    await pressButton('Save');
 
-    expect(await app.waitForRequestBody('POST /jobs')).toMatchObject({
+    expect(await server.waitForRequestBody('POST /jobs')).toMatchObject({
       siteId: job.siteId,
       date: job.date,
       workerIds: [BRUNO.id],
@@ -36,25 +37,25 @@ describe('a new job', () => {
   });
 
   it('is not saved without a task', async () => {
-    const app = await renderPlanningApp('jobs/edit');
+    const { server } = await renderAdminApp('jobs/edit');
 
     await pressControl('checkbox', 'Include Kitchen');
     await pressControl('checkbox', 'Include Toilets');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByText('Select or add at least one task.'),
     ).toBeOnTheScreen();
-    expect(app.findRequest('POST /jobs')).toBeUndefined();
+    expect(server.listWrites()).toEqual([]);
   });
 
   it('marks a task label that is too long', async () => {
-    await renderPlanningApp('jobs/edit');
+    await renderAdminApp('jobs/edit');
 
     await pressControl('checkbox', 'Wipe worktops');
-    await pressControl('button', 'Edit Empty bins');
-    await enterText('What is to be done?', 'x'.repeat(201));
-    await pressControl('button', 'Save');
+    await pressButton('Edit Empty bins');
+    await fillField('What is to be done?', 'x'.repeat(201));
+    await pressButton('Save');
 
     expect(
       await screen.findByHintText('Use at most 200 characters.'),
@@ -62,11 +63,11 @@ describe('a new job', () => {
   });
 
   it('keeps what was typed when the storage is full', async () => {
-    const { device } = await renderPlanningApp('jobs/edit');
-    await enterText('Note for the cleaner', 'Side door');
+    const { device } = await renderAdminApp('jobs/edit');
+    await fillField('Note for the cleaner', 'Side door');
     device.isStorageFull = true;
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/device is full/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Side door')).toBeOnTheScreen();
@@ -74,15 +75,15 @@ describe('a new job', () => {
 });
 
 it('an edit sends only the changed field and the removed task', async () => {
-  const app = await renderPlanningApp(`jobs/edit?jobId=${job.id}`, {
+  const { server } = await renderAdminApp(`jobs/edit?jobId=${job.id}`, {
     jobs: [job],
   });
 
-  await enterText('Note for the cleaner', 'Side door');
+  await fillField('Note for the cleaner', 'Side door');
   await pressControl('checkbox', 'Empty bins');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
-  expect(await app.waitForRequestBody(`PATCH /jobs/${job.id}`)).toEqual({
+  expect(await server.waitForRequestBody(`PATCH /jobs/${job.id}`)).toEqual({
     note: 'Side door',
     removedTaskIds: [job.tasks[1]!.id],
   });
@@ -90,7 +91,7 @@ it('an edit sends only the changed field and the removed task', async () => {
 
 it('the tasks of a running job cannot be deselected', async () => {
   const runningJob = createPlannedJob({ status: 'in_progress' });
-  await renderPlanningApp(`jobs/edit?jobId=${runningJob.id}`, {
+  await renderAdminApp(`jobs/edit?jobId=${runningJob.id}`, {
     jobs: [runningJob],
   });
 
@@ -101,13 +102,16 @@ it('the tasks of a running job cannot be deselected', async () => {
 
 it('a duplicate has the same plan on the next day, under new ids', async () => {
   const source = createPlannedJob({ tasks: [{ label: 'Clean windows' }] });
-  const app = await renderPlanningApp(`jobs/edit?sourceJobId=${source.id}`, {
-    jobs: [source],
-  });
+  const { server } = await renderAdminApp(
+    `jobs/edit?sourceJobId=${source.id}`,
+    {
+      jobs: [source],
+    },
+  );
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
-  const request = (await app.waitForRequestBody('POST /jobs')) as CreateJob;
+  const request = (await server.waitForRequestBody('POST /jobs')) as CreateJob;
   expect(request).toMatchObject({
     date: addDays(source.date, 1),
     workerIds: [ANA.id],
@@ -128,15 +132,17 @@ it('an edit of a repeat sends the changed weekdays and the date from which they 
     pausedBy: null,
   };
   const from = addDays(job.date, 7);
-  const app = await renderPlanningApp(
+  const { server } = await renderAdminApp(
     `repeats/edit?repeatId=${repeat.id}&from=${from}`,
     { repeats: [repeat] },
   );
 
   await pressControl('checkbox', 'Wednesday');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
-  expect(await app.waitForRequestBody(`PATCH /repeats/${repeat.id}`)).toEqual({
+  expect(
+    await server.waitForRequestBody(`PATCH /repeats/${repeat.id}`),
+  ).toEqual({
     from,
     weekdays: [1, 3, 5],
   });

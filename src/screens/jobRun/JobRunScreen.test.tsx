@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { createMemoryDevice } from '../../../test/support/createMemoryDevice';
 import { getMinutesAgo, TOILETS } from '../../../test/support/createTestJob';
+import { pressButton, pressControl } from '../../../test/support/interactions';
 import {
   createCleanerJob,
-  pressControl,
   renderCleanerApp,
 } from '../../../test/support/renderCleanerApp';
 
@@ -76,15 +76,15 @@ describe('ticking', () => {
     ).toBeOnTheScreen();
     expect(getTask('Empty bins')).toBeChecked();
 
-    await pressControl('button', 'Untick');
+    await pressButton('Untick');
     expect(getTask('Empty bins')).not.toBeChecked();
   });
 
   it('ticks an area, except its tasks that have a reason', async () => {
     await renderJobRun();
-    await pressControl('button', 'Give a reason: Empty bins');
-    await pressControl('button', 'Room in use');
-    await pressControl('button', 'Tick the rest: Kitchen');
+    await pressButton('Give a reason: Empty bins');
+    await pressButton('Room in use');
+    await pressButton('Tick the rest: Kitchen');
 
     expect(getTask('Wipe worktops')).toBeChecked();
     expect(getTask('Empty bins, Not done: Room in use')).not.toBeChecked();
@@ -93,8 +93,8 @@ describe('ticking', () => {
 
   it('undoes the ticks of an area', async () => {
     await renderJobRun();
-    await pressControl('button', 'Tick all: Kitchen');
-    await pressControl('button', 'Undo');
+    await pressButton('Tick all: Kitchen');
+    await pressButton('Undo');
 
     expect(screen.getByText('0 of 3 tasks')).toBeOnTheScreen();
   });
@@ -129,7 +129,7 @@ describe('starting and finishing', () => {
   it('offers to start the job on a tick before Start', async () => {
     await renderJobRun({ status: 'scheduled' });
     await pressControl('checkbox', 'Empty bins');
-    await pressControl('button', 'Start now');
+    await pressButton('Start now');
 
     expect(screen.getByText('In progress')).toBeOnTheScreen();
     expect(getTask('Empty bins')).toBeChecked();
@@ -140,7 +140,7 @@ describe('starting and finishing', () => {
       status: 'scheduled',
       date: addDays(createCleanerJob().date, 3),
     });
-    await pressControl('button', 'Start job');
+    await pressButton('Start job');
 
     expect(screen.getByText(/^It is planned for/)).toBeOnTheScreen();
     expect(screen.getByText('Scheduled')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('starting and finishing', () => {
 
   it('refuses Finish while no task is done', async () => {
     await renderJobRun();
-    await pressControl('button', 'Finish');
+    await pressButton('Finish');
 
     expect(screen.getByText(/^Tick at least one task/)).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('starting and finishing', () => {
   it('lists the undone tasks before the signature', async () => {
     await renderJobRun();
     await pressControl('checkbox', 'Empty bins');
-    await pressControl('button', 'Finish');
+    await pressButton('Finish');
 
     expect(screen.getByText('2 tasks are not done')).toBeOnTheScreen();
     expect(screen.getByText('Mop floor · not done')).toBeOnTheScreen();
@@ -170,7 +170,7 @@ describe('location', () => {
       {},
       Object.assign(createMemoryDevice(), { openSystemSettings }),
     );
-    await pressControl('button', 'Open settings');
+    await pressButton('Open settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -197,7 +197,7 @@ describe('location', () => {
   it('stops reading the position when the job is left', async () => {
     const { device } = await renderJobRun({}, createLocatedDevice(0));
     await waitFor(() => expect(device.isWatchingPosition()).toBe(true));
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(device.isWatchingPosition()).toBe(false);
   });

@@ -1,12 +1,10 @@
 import { addDays } from '@spruceline/contract';
 import { screen } from '@testing-library/react-native';
+import { createPlannedJob } from '../../../test/support/adminFixtures';
 import { createTestSession } from '../../../test/support/createTestSession';
+import { pressControl } from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/renderCleanerApp';
-import {
-  createPlannedJob,
-  renderPlanningApp,
-} from '../../../test/support/renderPlanningApp';
 
 const jobs = [
   createPlannedJob({ date: '2030-06-03', siteName: 'Monday site' }),
@@ -20,7 +18,7 @@ const jobs = [
 ];
 
 it('shows the jobs of the day that is pressed', async () => {
-  await renderPlanningApp('jobs?date=2030-06-03', { jobs });
+  await renderAdminApp('jobs?date=2030-06-03', { jobs });
 
   await pressControl('tab', /^Tuesday.*, 1 job$/);
 
@@ -29,14 +27,14 @@ it('shows the jobs of the day that is pressed', async () => {
 });
 
 it('applies the worker filter of its URL', async () => {
-  await renderPlanningApp('jobs?date=2030-06-03&workerId=none', { jobs });
+  await renderAdminApp('jobs?date=2030-06-03&workerId=none', { jobs });
 
   expect(await screen.findByText('Unassigned site')).toBeOnTheScreen();
   expect(screen.queryByText('Monday site')).toBeNull();
 });
 
 it('ignores malformed values in its URL', async () => {
-  await renderPlanningApp('jobs?date=tomorrow&status=done&customerId=7', {
+  await renderAdminApp('jobs?date=tomorrow&status=done&customerId=7', {
     jobs: [createPlannedJob()],
   });
 
@@ -45,7 +43,7 @@ it('ignores malformed values in its URL', async () => {
 
 it("lists a job that has been running since last week among today's", async () => {
   const date = addDays(createPlannedJob().date, -8);
-  await renderPlanningApp('jobs', {
+  await renderAdminApp('jobs', {
     jobs: [createPlannedJob({ date, status: 'in_progress' })],
   });
 

@@ -1,7 +1,7 @@
 import type { LoginEvent } from '@spruceline/contract';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestSession } from '../../../test/support/createTestSession';
-import { pressButton } from '../../../test/support/interactions';
+import { pressButton, pressControl } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 
 const session = createTestSession('admin');
@@ -54,9 +54,7 @@ test('choosing a user filters the log', async () => {
   await screen.findByText('Ana Popescu');
 
   await pressButton('User: Everyone');
-  await userEvent.press(
-    await screen.findByRole('radio', { name: /Maya Okafor/ }),
-  );
+  await pressControl('radio', /Maya Okafor/);
 
   expect(await screen.findByText('No sign-ins yet')).toBeVisible();
 });

@@ -1,10 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { pressControl } from '../../../test/support/renderCleanerApp';
-import {
-  createOfficeJob,
-  renderOfficeApp,
-} from '../../../test/support/renderOfficeApp';
+import { createPlannedJob } from '../../../test/support/adminFixtures';
+import { pressButton, pressControl } from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 
 const JANUARY = 'from=2026-01-01&to=2026-01-31';
 
@@ -27,13 +25,13 @@ const report = {
 };
 
 function renderReport(path: string, routes = {}) {
-  return renderOfficeApp(path, {
+  return renderAdminApp(path, {
     routes: { 'GET /reports/minutes': report, ...routes },
   });
 }
 
 function createJanuaryJob() {
-  return createOfficeJob({
+  return createPlannedJob({
     customerId,
     date: '2026-01-15',
     status: 'completed',
@@ -73,9 +71,9 @@ test('shares an export with the chosen separator', async () => {
   });
   await screen.findByText('Ana Popescu');
 
-  await pressControl('button', 'Export');
+  await pressButton('Export');
   await pressControl('radio', 'Semicolon');
-  await pressControl('button', /Timesheet/);
+  await pressButton(/Timesheet/);
 
   await waitFor(() =>
     expect(device.sharedFiles).toMatchObject([
@@ -96,8 +94,8 @@ test('an export says that it needs a connection', async () => {
   await renderReport('reports');
   await screen.findByText('Ana Popescu');
 
-  await pressControl('button', 'Export');
-  await pressControl('button', /Totals/);
+  await pressButton('Export');
+  await pressButton(/Totals/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/connection/i);
 });
@@ -114,7 +112,7 @@ test('marks the jobs of every page invoiced', async () => {
     },
   );
 
-  await pressControl('button', 'Mark 2 jobs invoiced');
+  await pressButton('Mark 2 jobs invoiced');
 
   await waitFor(() =>
     expect(

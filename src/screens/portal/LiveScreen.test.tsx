@@ -6,6 +6,7 @@ import {
 } from '../../../test/support/createTestEvents';
 import { createTestJob } from '../../../test/support/createTestJob';
 import { createTestSession } from '../../../test/support/createTestSession';
+import { pressButton } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import * as rowDescriptions from '../../components/feed/describeRow';
 
@@ -111,7 +112,7 @@ test('Retry loads the page after the server was unreachable', async () => {
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
   server.routes['GET /overview/live'] = createTestOverview();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(
     await screen.findByText('No visits are planned yet'),

@@ -4,9 +4,12 @@ import { Svg } from 'react-native-svg';
 import { PNG_BASE64 } from '../../../test/support/createMemoryDevice';
 import { getMinutesAgo } from '../../../test/support/createTestJob';
 import {
-  createCleanerJob,
-  enterText,
+  fillField,
+  pressButton,
   pressControl,
+} from '../../../test/support/interactions';
+import {
+  createCleanerJob,
   renderCleanerApp,
 } from '../../../test/support/renderCleanerApp';
 
@@ -29,7 +32,7 @@ async function renderSignature(fields = {}) {
   return {
     device: app.device,
     waitForCompletion: () =>
-      app.waitForRequestBody(`POST /jobs/${job.id}/complete`),
+      app.server.waitForRequestBody(`POST /jobs/${job.id}/complete`),
   };
 }
 
@@ -51,7 +54,7 @@ async function drawLine() {
 }
 
 async function signAs(signerName) {
-  await enterText("Signer's name", signerName);
+  await fillField("Signer's name", signerName);
   await drawLine();
 }
 
@@ -65,7 +68,7 @@ it('shows the signer what was not done, and why', async () => {
 it('completes the job with the name and the image', async () => {
   const { device, waitForCompletion } = await renderSignature();
   await signAs(' Sofia Marin ');
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await waitForCompletion()).toMatchObject({
     signature: { signerName: 'Sofia Marin' },
@@ -76,8 +79,8 @@ it('completes the job with the name and the image', async () => {
 it('requires a new signature after Clear', async () => {
   await renderSignature();
   await signAs('Sofia Marin');
-  await pressControl('button', 'Clear');
-  await pressControl('button', 'Confirm');
+  await pressButton('Clear');
+  await pressButton('Confirm');
 
   expect(
     await screen.findByText('Sign in the white box first.'),
@@ -90,14 +93,14 @@ it.each([
 ])('rejects a name of %i characters', async (length, expected) => {
   await renderSignature();
   await signAs('x'.repeat(length));
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it("fills in the main contact's name with one tap", async () => {
   await renderSignature({ contact: { name: 'Sofia Marin', phone: '' } });
-  await pressControl('button', 'Sofia Marin');
+  await pressButton('Sofia Marin');
 
   expect(screen.getByLabelText("Signer's name")).toHaveDisplayValue(
     'Sofia Marin',
@@ -108,10 +111,10 @@ it('keeps the signature for a retry when storage is full', async () => {
   const { device, waitForCompletion } = await renderSignature();
   await signAs('Sofia Marin');
   device.isStorageFull = true;
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
   await screen.findByText(/the device is full/);
   device.isStorageFull = false;
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await waitForCompletion()).toHaveProperty('signature');
   expect(device.contents.files.size).toBe(1);
@@ -120,15 +123,15 @@ it('keeps the signature for a retry when storage is full', async () => {
 it('asks before leaving a drawn signature', async () => {
   await renderSignature();
   await drawLine();
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('skips the signature with a one-tap reason', async () => {
   const { waitForCompletion } = await renderSignature();
-  await pressControl('button', /Skip/);
-  await pressControl('button', 'Nobody on site');
+  await pressButton(/Skip/);
+  await pressButton('Nobody on site');
 
   expect(await waitForCompletion()).toMatchObject({
     skipReason: 'Nobody on site',
@@ -137,8 +140,8 @@ it('skips the signature with a one-tap reason', async () => {
 
 it('refuses a skip without a reason', async () => {
   await renderSignature();
-  await pressControl('button', /Skip/);
-  await pressControl('button', 'Complete job');
+  await pressButton(/Skip/);
+  await pressButton('Complete job');
 
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
@@ -159,9 +162,9 @@ describe('over 2 hours after the last entry', () => {
 
   async function finishWithAnswer(answer) {
     const { waitForCompletion } = await renderSignature(idleFields);
-    await pressControl('button', answer);
+    await pressButton(answer);
     await signAs('Sofia Marin');
-    await pressControl('button', 'Confirm');
+    await pressButton('Confirm');
     return waitForCompletion();
   }
 
@@ -175,8 +178,8 @@ describe('over 2 hours after the last entry', () => {
     const job = createCleanerJob({ status: 'in_progress', ...idleFields });
     await renderCleanerApp(`jobs/${job.id}/run`, [job]);
     await pressControl('checkbox', 'Empty bins');
-    await pressControl('button', 'Finish');
-    await pressControl('button', 'Finish anyway');
+    await pressButton('Finish');
+    await pressButton('Finish anyway');
     await screen.findByLabelText('Signature pad');
 
     expect(screen.queryByText('When did the work end?')).toBeNull();

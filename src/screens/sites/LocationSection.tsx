@@ -1,4 +1,3 @@
-import { ADDRESS_RADIUS_METRES } from '@spruceline/contract';
 import type { FormikProps } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,9 +33,6 @@ export function LocationSection({
     const result = await requestPosition();
     if (result.status !== 'found') {
       return result.status;
-    }
-    if (result.position.accuracy >= ADDRESS_RADIUS_METRES) {
-      return 'unavailable';
     }
     await form.setFieldValue('position', formatPosition(result.position));
     const address = await findAddress(result.position);

@@ -1,13 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, act, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createMemoryDevice } from '../../../test/support/createMemoryDevice';
 import { createTestCustomer } from '../../../test/support/createTestCustomer';
 import { createTestSession } from '../../../test/support/createTestSession';
-import {
-  fillField,
-  pressButton,
-  renderCustomersApp,
-} from '../../../test/support/renderCustomersApp';
+import { fillField, pressButton } from '../../../test/support/interactions';
+import { renderAdminApp } from '../../../test/support/renderAdminApp';
 
 const position = { lat: 52.52, lng: 13.405 };
 const customer = createTestCustomer(
@@ -32,8 +29,8 @@ test.each([
 ])(
   'with the Mapbox token %s the position shows "%s"',
   async (mapboxToken, expectedText) => {
-    await renderCustomersApp([customer], {
-      path: `${sitesPath}/office`,
+    await renderAdminApp(`${sitesPath}/office`, {
+      customers: [customer],
       session: {
         ...createTestSession('admin'),
         server: { canSendMail: true, mapboxToken },
@@ -54,20 +51,22 @@ test("a site with no position takes that of its last job's start", async () => {
       { siteId: 'depot', lastStart: { ...position, date: '2026-03-02' } },
     ],
   };
-  const { listWrites } = await renderCustomersApp([customer], {
-    path: `${sitesPath}/depot`,
-    routes: { [`GET /customers/${customer.id}/summary`]: summary },
-    writeRoutes: ['PATCH /sites/depot'],
+  const { server } = await renderAdminApp(`${sitesPath}/depot`, {
+    customers: [customer],
+    routes: {
+      [`GET /customers/${customer.id}/summary`]: summary,
+      'PATCH /sites/depot': {},
+    },
   });
   await pressButton('Use this position');
   await waitFor(() =>
-    expect(listWrites()).toEqual([['PATCH /sites/depot', position]]),
+    expect(server.listWrites()).toEqual([['PATCH /sites/depot', position]]),
   );
 });
 
 test('text that is no position is marked', async () => {
-  await renderCustomersApp([customer], {
-    path: `${sitesPath}/edit?siteId=depot`,
+  await renderAdminApp(`${sitesPath}/edit?siteId=depot`, {
+    customers: [customer],
   });
   await fillField('Position', 'Behind the station');
   await pressButton('Save');
@@ -77,14 +76,14 @@ test('text that is no position is marked', async () => {
 });
 
 test('a new area is prefilled from its template', async () => {
-  const { listWrites } = await renderCustomersApp([customer], {
-    path: `${sitesPath}/edit?siteId=depot`,
-    writeRoutes: ['POST /areas'],
+  const { server } = await renderAdminApp(`${sitesPath}/edit?siteId=depot`, {
+    customers: [customer],
+    routes: { 'POST /areas': {} },
   });
   await pressButton('Kitchen');
   await pressButton('Save');
   await waitFor(() =>
-    expect(listWrites()).toMatchObject([
+    expect(server.listWrites()).toMatchObject([
       [
         'POST /areas',
         { name: 'Kitchen', type: 'kitchen', defaultTasks: ['Wipe worktops'] },
@@ -94,13 +93,32 @@ test('a new area is prefilled from its template', async () => {
 });
 
 test('a stored area is archived', async () => {
-  const { listWrites } = await renderCustomersApp([customer], {
-    path: `${sitesPath}/edit?siteId=depot&areaId=hall`,
-    writeRoutes: ['PATCH /areas/hall'],
-  });
+  const { server } = await renderAdminApp(
+    `${sitesPath}/edit?siteId=depot&areaId=hall`,
+    { customers: [customer], routes: { 'PATCH /areas/hall': {} } },
+  );
   await pressButton('Archive');
   await pressButton('Save');
   await waitFor(() =>
-    expect(listWrites()).toEqual([['PATCH /areas/hall', { archived: true }]]),
+    expect(server.listWrites()).toEqual([
+      ['PATCH /areas/hall', { archived: true }],
+    ]),
   );
+});
+
+test('the current position waits for GPS to refine a coarse first fix', async () => {
+  const device = createMemoryDevice({ locationPermission: 'granted' });
+  device.setFix({ lat: 52.5, lng: 13.4, accuracy: 1400 });
+  await renderAdminApp(`${sitesPath}/edit?siteId=depot`, {
+    customers: [customer],
+    device,
+  });
+  // `pressButton` would wait for the search to end.
+  await userEvent.press(await screen.findByText(/current position/));
+
+  await act(async () => device.setFix(position));
+
+  expect(
+    await screen.findByDisplayValue('52.520000, 13.405000'),
+  ).toBeOnTheScreen();
 });

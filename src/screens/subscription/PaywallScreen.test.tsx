@@ -1,8 +1,8 @@
 import { DAY_MS } from '@spruceline/contract';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSandboxBilling } from '../../../dev/standIns/sandboxBilling';
 import { createTestSession } from '../../../test/support/createTestSession';
-import { pressButton } from '../../../test/support/interactions';
+import { pressButton, pressControl } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createProblemResponse } from '../../../test/support/StubServer';
 import type { BillingService } from '../../types/BillingService';
@@ -33,7 +33,7 @@ function renderPaywall(billing?: BillingService) {
 test('buying the chosen plan sends its receipt and opens Admin home', async () => {
   const { server } = await renderPaywall(createSandboxBilling());
 
-  await userEvent.press(await screen.findByRole('radio', { name: /Yearly/ }));
+  await pressControl('radio', /Yearly/);
   await pressButton('Subscribe');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();

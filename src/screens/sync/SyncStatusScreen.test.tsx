@@ -1,7 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createMemoryDevice } from '../../../test/support/createMemoryDevice';
 import { createTestSession } from '../../../test/support/createTestSession';
+import {
+  pressButton,
+  pressDialogButton,
+} from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createProblemResponse } from '../../../test/support/StubServer';
 import { PersistentQueue } from '../../store/PersistentQueue';
@@ -81,9 +85,7 @@ test('shows why a write failed, and that the office knows', async () => {
 test('Retry sends a failed write again', async () => {
   const { server } = await renderWithWrites([failedEdit]);
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Retry: Alder & Finch' }),
-  );
+  await pressButton('Retry: Alder & Finch');
 
   await screen.findByText('Everything is synced');
   expect(
@@ -102,13 +104,9 @@ test.each([
       isOnline: false,
     });
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'Discard: Harbour House' }),
-    );
+    await pressButton('Discard: Harbour House');
     await screen.findByText('Discard 3 entries?');
-    await userEvent.press(
-      screen.getAllByRole('button', { name: answer }).at(-1),
-    );
+    await pressDialogButton(answer);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },

@@ -1,10 +1,10 @@
 import { addDays } from '@spruceline/contract';
 import { screen } from '@testing-library/react-native';
 import { createTestSession } from '../../../test/support/createTestSession';
+import { pressButton } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   createCleanerJob,
-  pressControl,
   renderCleanerApp,
 } from '../../../test/support/renderCleanerApp';
 
@@ -12,7 +12,7 @@ it('opens a running job with Continue', async () => {
   await renderCleanerApp('today', [
     createCleanerJob({ status: 'in_progress' }),
   ]);
-  await pressControl('button', 'Continue: Harbour House');
+  await pressButton('Continue: Harbour House');
 
   expect(await screen.findByText('0 of 3 tasks')).toBeOnTheScreen();
 });

@@ -1,7 +1,11 @@
 import type { User } from '@spruceline/contract';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestSession } from '../../../test/support/createTestSession';
-import { fillField, pressButton } from '../../../test/support/interactions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
 
 const session = createTestSession('admin');
@@ -32,8 +36,8 @@ const users: User[] = [
   },
 ];
 
-async function renderWorkers(path: string, { canSendMail = true } = {}) {
-  const { server } = await renderApp({
+function renderWorkers(path: string, { canSendMail = true } = {}) {
+  return renderApp({
     session: { ...session, server: { ...session.server, canSendMail } },
     path,
     routes: {
@@ -47,10 +51,6 @@ async function renderWorkers(path: string, { canSendMail = true } = {}) {
       },
     },
   });
-  return {
-    listWrites: () =>
-      server.requests.filter(({ route }) => !route.startsWith('GET')),
-  };
 }
 
 test('the list holds the active workers and no customer contact', async () => {
@@ -78,14 +78,14 @@ test("a worker's page shows their activity", async () => {
 });
 
 test("a customer contact's address is refused in the form", async () => {
-  const { listWrites } = await renderWorkers('workers/edit');
+  const { server } = await renderWorkers('workers/edit');
   await fillField('Name', 'Sofía');
   await fillField('E-mail', ' SOFIA@example.com');
 
   await pressButton('Send invitation');
 
   expect(await screen.findByText(/already has an account/)).toBeVisible();
-  expect(listWrites()).toEqual([]);
+  expect(server.listWrites()).toEqual([]);
 });
 
 test('without SMTP no invitation is announced or offered', async () => {
@@ -102,24 +102,24 @@ test('without SMTP no invitation is announced or offered', async () => {
 });
 
 test('an edit sends only the changed field', async () => {
-  const { listWrites } = await renderWorkers('workers/edit?workerId=lukasz');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Admin' }));
+  const { server } = await renderWorkers('workers/edit?workerId=lukasz');
+  await pressControl('radio', 'Admin');
 
   await pressButton('Save');
 
-  await waitFor(() => expect(listWrites()[0]?.body).toEqual({ role: 'admin' }));
+  expect(await server.waitForRequestBody('PATCH /users/lukasz')).toEqual({
+    role: 'admin',
+  });
 });
 
 test('the last admin cannot be demoted', async () => {
-  const { listWrites } = await renderWorkers(
-    `workers/edit?workerId=${admin.id}`,
-  );
-  await userEvent.press(await screen.findByRole('radio', { name: 'Cleaner' }));
+  const { server } = await renderWorkers(`workers/edit?workerId=${admin.id}`);
+  await pressControl('radio', 'Cleaner');
 
   await pressButton('Save');
 
   expect(await screen.findByText(/needs one active admin/)).toBeVisible();
-  expect(listWrites()).toEqual([]);
+  expect(server.listWrites()).toEqual([]);
 });
 
 test('the last admin cannot be deactivated', async () => {
@@ -133,14 +133,11 @@ test('the last admin cannot be deactivated', async () => {
 });
 
 test('a deactivated worker is reactivated', async () => {
-  const { listWrites } = await renderWorkers('workers/bruno');
+  const { server } = await renderWorkers('workers/bruno');
 
   await pressButton('Reactivate');
 
-  await waitFor(() =>
-    expect(listWrites()[0]).toMatchObject({
-      route: 'PATCH /users/bruno',
-      body: { active: true },
-    }),
-  );
+  expect(await server.waitForRequestBody('PATCH /users/bruno')).toEqual({
+    active: true,
+  });
 });

@@ -1,7 +1,7 @@
 import { createCompletedJob } from '../../server/test/support/jobFixture';
 import { expect, test } from '../support/fixtures';
 
-test('Two customers with jobs', async ({ backend, company, openApp }) => {
+test('8. Two customers with jobs', async ({ backend, company, openApp }) => {
   const { customerX, customerY } = company;
   const ownJob = await createCompletedJob(company);
   const otherJob = await createCompletedJob(company, { customer: customerY });
