@@ -8,25 +8,31 @@ import { selectLanguage } from '../src/i18n/languages';
 import { loadRole, ROLE_NAMESPACES } from '../src/navigation/chunks';
 import { AccountStorage } from '../src/store/AccountStorage';
 import { createAppearanceStore } from '../src/store/appearance';
+import { findBrowserProblem } from './findBrowserProblem';
+
+function preloadFirstScreen(): void {
+  const device = createBrowserDevice();
+  const role = new AccountStorage(device).readAccount()?.session.user.role;
+  const { languageChoice } = createAppearanceStore(device.storage).getState();
+  const language = selectLanguage(languageChoice, device.locale);
+  const namespaces: Namespace[] = role ? ROLE_NAMESPACES[role] : ['auth'];
+
+  // The app reports a failed download when it asks for the same chunk.
+  void Promise.allSettled([
+    role
+      ? loadRole(role)
+      : Promise.all([
+          import('../src/navigation/GateNavigator'),
+          import('../src/navigation/SignedOutGate'),
+        ]),
+    ...[...BASE_NAMESPACES, ...namespaces].map(namespace =>
+      CATALOGUES[namespace][language](),
+    ),
+  ]);
+}
 
 // The entry imports this module first, so that the first screen's code and
 // strings download while the browser is still starting React.
-
-const device = createBrowserDevice();
-const role = new AccountStorage(device).readAccount()?.session.user.role;
-const { languageChoice } = createAppearanceStore(device.storage).getState();
-const language = selectLanguage(languageChoice, device.locale);
-const namespaces: Namespace[] = role ? ROLE_NAMESPACES[role] : ['auth'];
-
-// The app reports a failed download when it asks for the same chunk.
-void Promise.allSettled([
-  role
-    ? loadRole(role)
-    : Promise.all([
-        import('../src/navigation/GateNavigator'),
-        import('../src/navigation/SignedOutGate'),
-      ]),
-  ...[...BASE_NAMESPACES, ...namespaces].map(namespace =>
-    CATALOGUES[namespace][language](),
-  ),
-]);
+if (findBrowserProblem() === null) {
+  preloadFirstScreen();
+}

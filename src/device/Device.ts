@@ -78,7 +78,7 @@ export interface FileStore {
 }
 
 export interface SharedFile {
-/** A result of `toSafeFileName`. */
+  /** A result of `toSafeFileName`. */
   fileName: string;
   mimeType: string;
   content: Blob;

@@ -34,8 +34,8 @@ export interface NewWrite {
   body?: object;
   /** The writes of one record are sent in order. */
   recordId: string;
-/** The changed part of the record, such as a customer's site. A refusal blocks only that part. */
-partId?: string;
+  /** The changed part of the record, such as a customer's site. A refusal blocks only that part. */
+  partId?: string;
   /** Ids of other records whose earlier writes must be applied first. */
   dependsOn?: string[];
   summary: WriteSummary;

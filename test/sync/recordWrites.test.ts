@@ -6,7 +6,9 @@ import { startTestServer } from '../../server/test/support/testServer';
 import { toCustomerWrite } from '../../src/data/customers/customerWrites';
 import {
   discardItems,
-  enqueueWrites, retryItems } from '../../src/sync/outbox/outboxActions';
+  enqueueWrites,
+  retryItems,
+} from '../../src/sync/outbox/outboxActions';
 import { overlayRecords } from '../../src/sync/outbox/previews';
 import { createTestCompany } from '../../server/test/support/companyFixture';
 import { openPhone, POLL } from './syncFixture';
@@ -35,7 +37,10 @@ async function createAdminFixture() {
   }
   function changeCustomer(...changes) {
     const { id, name } = company.customerX;
-    enqueueWrites(phone.context, changes.map(change => toCustomerWrite(id, change, { subject: name })));
+    enqueueWrites(
+      phone.context,
+      changes.map(change => toCustomerWrite(id, change, { subject: name })),
+    );
   }
   return { company, admin: company.admin, phone, enqueueWrite, changeCustomer };
 }
@@ -94,9 +99,13 @@ test('a site waits for the customer that it depends on', async () => {
 
 test("a refused area does not hold up its customer's other edits", async () => {
   const { company, admin, changeCustomer } = await createAdminFixture();
-  const readCustomer = async () => (await admin.get(`/customers/${company.customerX.id}`)).body;
+  const readCustomer = async () =>
+    (await admin.get(`/customers/${company.customerX.id}`)).body;
 
-  changeCustomer(createAreaChange(randomUUID()), { type: 'update_customer', fields: { name: 'Alder & Wren' } });
+  changeCustomer(createAreaChange(randomUUID()), {
+    type: 'update_customer',
+    fields: { name: 'Alder & Wren' },
+  });
 
   await expect.poll(readCustomer, POLL).toMatchObject({ name: 'Alder & Wren' });
 });
@@ -105,8 +114,13 @@ test('an area waits behind its refused site, and follows its retry', async () =>
   const { admin, phone, changeCustomer } = await createAdminFixture();
   const siteId = randomUUID();
   phone.network.injectFault(/POST \/sites/, { problem: 'conflict' });
-  changeCustomer({ type: 'create_site', id: siteId, fields: { name: 'Chambers' } }, createAreaChange(siteId));
-  await expect.poll(() => phone.context.problemReports.getItems()[0]?.isSent, POLL).toBe(true);
+  changeCustomer(
+    { type: 'create_site', id: siteId, fields: { name: 'Chambers' } },
+    createAreaChange(siteId),
+  );
+  await expect
+    .poll(() => phone.context.problemReports.getItems()[0]?.isSent, POLL)
+    .toBe(true);
 
   retryItems(phone.context, [phone.writes[0].id]);
 

@@ -56,18 +56,18 @@ export function toCustomerWrite(
   summary: WriteSummary,
 ): NewWrite {
   const request = toRequest(customerId, change);
-const id = 'id' in change ? change.id : customerId;
+  const id = 'id' in change ? change.id : customerId;
   return {
     ...request,
     recordId: customerId,
-partId: id === customerId ? undefined : id,
-dependsOn: change.type === 'create_area' ? [change.fields.siteId] : [],
-summary,
+    partId: id === customerId ? undefined : id,
+    dependsOn: change.type === 'create_area' ? [change.fields.siteId] : [],
+    summary,
     previews: [
       {
         collection: COLLECTION,
         id,
-action: request.method === 'POST' ? 'create' : 'update',
+        action: request.method === 'POST' ? 'create' : 'update',
         fields: change,
       },
     ],

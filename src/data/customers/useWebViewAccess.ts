@@ -27,7 +27,11 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
   const user = users.find(candidate => candidate.email === email);
   const ownUser = user?.customerId === customerId ? user : undefined;
   // `recordId` keeps these in order with the edits of the contact.
-  const sharedFields = { recordId: customerId, dependsOn: [contact.id], invalidates: [['users']] };
+  const sharedFields = {
+    recordId: customerId,
+    dependsOn: [contact.id],
+    invalidates: [['users']],
+  };
 
   return {
     isKnown: users.length > 0,
@@ -41,7 +45,7 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
         enqueueWrite({
           ...sharedFields,
           partId: id,
-kind: 'user.update',
+          kind: 'user.update',
           method: 'PATCH',
           path: `/users/${id}`,
           body,
@@ -69,7 +73,7 @@ kind: 'user.update',
       enqueueWrite({
         ...sharedFields,
         partId: body.id,
-kind: 'user.create',
+        kind: 'user.create',
         method: 'POST',
         path: '/users',
         body,
@@ -83,7 +87,7 @@ kind: 'user.create',
       enqueueWrite({
         ...sharedFields,
         partId: id,
-kind: 'user.delete',
+        kind: 'user.delete',
         method: 'DELETE',
         path: `/users/${id}`,
         summary: { subject: name, detail: t('write.revoke') },

@@ -46,7 +46,9 @@ export async function createPhoneDevice(): Promise<Device> {
     ...stores,
     location: createPhoneLocation(Geolocation, locationPermission),
     camera: createPhoneCamera({
-      picker, editor: ImageEditor, requestCameraAccess,
+      picker,
+      editor: ImageEditor,
+      requestCameraAccess,
       files,
       unlink: fileSystem.unlink,
     }),

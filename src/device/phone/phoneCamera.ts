@@ -22,7 +22,7 @@ const JPEG_PREFIX = '/9j/';
 interface PhoneCameraDependencies {
   picker: Pick<typeof ImagePicker, 'launchCamera' | 'launchImageLibrary'>;
   editor: Pick<typeof ImageEditor, 'cropImage'>;
-requestCameraAccess(): Promise<boolean>;
+  requestCameraAccess(): Promise<boolean>;
   files: PhoneFileStore;
   unlink(uri: string): Promise<void>;
 }
@@ -58,7 +58,10 @@ export function createPhoneCamera({
     return jpeg.base64;
   }
 
-  async function savePhoto({ assets, didCancel }: ImagePicker.ImagePickerResponse): Promise<PhotoResult> {
+  async function savePhoto({
+    assets,
+    didCancel,
+  }: ImagePicker.ImagePickerResponse): Promise<PhotoResult> {
     const asset = assets?.[0];
     if (!asset?.uri) {
       return { status: didCancel ? 'cancelled' : 'failed' };

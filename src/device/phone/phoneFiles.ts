@@ -44,7 +44,7 @@ export function createPhoneFileStore(
   }
 
   return {
- saveJpeg: base64 => saveImage('jpg', base64),
+    saveJpeg: base64 => saveImage('jpg', base64),
     savePng: base64 => saveImage('png', base64),
     // Android reports the upload of a missing file as a network error.
     async getUploadPart(name) {
@@ -64,6 +64,7 @@ export function createPhoneFileStore(
       return createImageHandle({ uri });
     },
     // On Android, Image drops `headers` unless its source is an array.
-openRemoteImage: async ({ url, headers }) => createImageHandle([{ uri: url, headers }]),
+    openRemoteImage: async ({ url, headers }) =>
+      createImageHandle([{ uri: url, headers }]),
   };
 }

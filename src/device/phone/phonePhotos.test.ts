@@ -10,7 +10,9 @@ import { createPhoneFileStore } from './phoneFiles';
 
 const JPEG = Buffer.from('ffd8ffe000104a46494600', 'hex');
 const SIZE = { width: 6, height: 4 };
-const PNG = await sharp({ create: { ...SIZE, channels: 3, background: 'red' } }).png().toBuffer();
+const PNG = await sharp({ create: { ...SIZE, channels: 3, background: 'red' } })
+  .png()
+  .toBuffer();
 const HEIC = Buffer.from('000000186674797068656963', 'hex');
 
 // Like react-native-fs, `unlink` rejects for a missing file.
@@ -61,7 +63,7 @@ function createCamera(response, overrides = {}) {
       launchImageLibrary: async () => response,
     },
     editor,
-requestCameraAccess: async () => true,
+    requestCameraAccess: async () => true,
     files,
     unlink: uri => fs.unlink(fileURLToPath(uri)),
     ...overrides,
@@ -97,7 +99,11 @@ describe('phone camera', () => {
     expect(await readUpload(movedFiles, fileName)).toEqual(JPEG);
   });
 
-  it.each([['JPEG', JPEG], ['PNG', PNG], ['HEIC', HEIC]])('deletes the temporary files of a %s', async (_format, bytes) => {
+  it.each([
+    ['JPEG', JPEG],
+    ['PNG', PNG],
+    ['HEIC', HEIC],
+  ])('deletes the temporary files of a %s', async (_format, bytes) => {
     await takePhoto(bytes);
 
     expect(await fs.readdir(cacheDirectory)).toEqual([]);
@@ -111,7 +117,10 @@ describe('phone camera', () => {
     const { fileName } = await takePhoto(PNG);
     const bytes = await readUpload(files, fileName);
 
-    expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', ...SIZE });
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format: 'jpeg',
+      ...SIZE,
+    });
     expect((await files.getUploadPart(fileName)).type).toBe('image/jpeg');
   });
 
