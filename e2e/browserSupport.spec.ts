@@ -16,7 +16,6 @@ test('over plain HTTP on another host, the page asks for HTTPS', async ({
 
   await expect(page.getByText('This address is not secure')).toBeVisible();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/ar/insecure.png' }); // TEMP
 });
 
 test('with site data blocked, the page says how to allow it', async ({

@@ -16,8 +16,6 @@ interface RequestOptions {
   params?: QueryParams;
   headers?: Record<string, string>;
   timeoutMs?: number;
-  /** Receives the sent fraction of the body, from 0 to 1. */
-  onUploadProgress?: (fraction: number) => void;
 }
 
 interface ApiRequest extends RequestOptions {
@@ -125,7 +123,7 @@ export class ApiClient {
     if (!this.options.connectivity.isOnline()) {
       throw new ApiError('offline');
     }
-    const { method, body, onUploadProgress } = request;
+    const { method, body } = request;
     const transfersFile = responseType === 'blob' || body instanceof FormData;
     try {
       return await axios.request({
@@ -143,8 +141,6 @@ export class ApiClient {
         transitional: { clarifyTimeoutError: true },
         signal: this.abortController.signal,
         validateStatus: null,
-        onUploadProgress:
-          onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
       });
     } catch (error) {
       const isTimeout =

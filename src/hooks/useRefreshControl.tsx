@@ -9,7 +9,7 @@ export function useRefreshControl(
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
     try {
       await onRefresh?.();
@@ -22,7 +22,7 @@ export function useRefreshControl(
     onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={handleRefresh}
         tintColor={colors.accent}
         colors={[colors.accent]}
         progressBackgroundColor={colors.surface}

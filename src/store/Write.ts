@@ -40,8 +40,8 @@ export interface NewWrite {
   dependsOn?: string[];
   summary: WriteSummary;
   previews?: Preview[];
-  /** Where the reply is cached: in the job cache, or as one query's data. */
-  reply?: 'job' | 'irregularity' | { queryKey: QueryKey };
+  /** The type of the reply, if the job cache stores it. */
+  reply?: 'job' | 'irregularity';
   /** Key prefixes of the queries that are refetched before `previews` end. */
   invalidates?: QueryKey[];
   attachment?: Attachment;

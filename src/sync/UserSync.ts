@@ -11,7 +11,7 @@ import { BackgroundTask } from './BackgroundTask';
 import { refreshQueries } from './cache/queryUpdates';
 import { retryFailedQueries } from './cache/retryFailedQueries';
 import { jobKeys } from './jobs/jobKeys';
-import { keepScheduleReady } from './jobs/schedule';
+import { startSchedulePrefetch } from './jobs/schedule';
 import { LiveFeed } from './live/LiveFeed';
 import { OutboxSync } from './outbox/OutboxSync';
 import { getSignOutReason, type SignOutReason } from './signOutReasons';
@@ -71,7 +71,7 @@ export class UserSync {
     ];
     if (session.getState().user.role === 'cleaner') {
       this.subscriptions.push(
-        ...keepScheduleReady(this.context, this.liveFeed),
+        ...startSchedulePrefetch(this.context, this.liveFeed),
       );
     }
     this.outboxSync.start();

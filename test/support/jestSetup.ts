@@ -8,7 +8,7 @@ jest.mock(
 configure({ asyncUtilTimeout: 20_000 });
 
 // The app's requests and timers run on their own, and tests wait for their results.
-// Testing Library still turns this on for each render and event.
+// Testing Library still sets the flag for each render and event.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });

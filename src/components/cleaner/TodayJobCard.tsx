@@ -1,10 +1,11 @@
 import type { JobSummary } from '@spruceline/contract';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import type { SyncState } from '../../types/SyncState';
 import { Row } from '../layout/Row';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -18,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   job: JobSummary;
-  syncState: ComponentProps<typeof SyncBadge>['state'];
+  syncState: SyncState;
   onPress: () => void;
 }
 

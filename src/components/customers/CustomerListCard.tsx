@@ -2,6 +2,7 @@ import type { Customer } from '@spruceline/contract';
 import { type ComponentProps, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../i18n/joinParts';
+import type { SyncState } from '../../types/SyncState';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { CardHeader } from '../ui/CardHeader';
@@ -12,7 +13,7 @@ import { CustomerTiles } from './CustomerTiles';
 interface Props {
   customer: Customer;
   activity: ComponentProps<typeof CustomerTiles>['activity'];
-  syncState: ComponentProps<typeof SyncBadge>['state'] | undefined;
+  syncState: SyncState | undefined;
   selected: boolean;
   onOpen: (customerId: string) => void;
 }

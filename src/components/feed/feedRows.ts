@@ -42,7 +42,7 @@ function getSortTime(event: ActivityEvent): string {
 }
 
 /** Drops each untick together with the ticks before it. `events` is newest first. */
-export function selectStandingEvents(
+export function omitRevertedTicks(
   events: readonly ActivityEvent[],
 ): ActivityEvent[] {
   return uniqBy(events, event =>
@@ -71,7 +71,7 @@ function createAreaEntries(
   areaEvents: TaskEvent[],
   options: RowOptions,
 ): Entry[] {
-  const ticks = selectStandingEvents(areaEvents) as TaskEvent[];
+  const ticks = omitRevertedTicks(areaEvents) as TaskEvent[];
   const { areaDoneCount, areaTaskCount } = areaEvents[0] as TaskEvent;
   const isFinished = areaTaskCount > 1 && areaDoneCount === areaTaskCount;
   const [foldedTicks, otherTicks] = partition(

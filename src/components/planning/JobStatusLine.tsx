@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../i18n/joinParts';
 import type { ColorName } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
+import type { SyncState } from '../../types/SyncState';
 import { Row } from '../layout/Row';
 import { type DisplayStatus, STATUS_STYLES } from '../ui/domainIcons';
 import { Icon, type IconName } from '../ui/Icon';
@@ -12,7 +13,7 @@ import { Text } from '../ui/Text';
 
 export interface PlannedJob extends JobSummary {
   displayStatus: DisplayStatus;
-  syncState: 'synced' | 'pending' | 'failed';
+  syncState: SyncState;
 }
 
 /** The status and marks of a job, lighter than badges so that a full week stays calm. */

@@ -15,7 +15,7 @@ interface Props {
 export function LateTaskRow({ task, jobDate }: Props): ReactNode {
   const { t } = useTranslation('report');
   const { formatTimeOn } = useFormat();
-  const { formatDelay, formatPlace } = useEntryText(jobDate);
+  const { formatDelay, formatLocation } = useEntryText(jobDate);
   const changedAt = task.undoneAt ?? task.doneAt;
   return (
     <BarRow
@@ -23,7 +23,7 @@ export function LateTaskRow({ task, jobDate }: Props): ReactNode {
       caption={joinParts(
         task.areaName,
         task.doneByName,
-        task.done && formatPlace(task, task.doneBy),
+        task.done && formatLocation(task, task.doneBy),
         task.done && formatDelay(task.doneAt, task.receivedAt),
       )}
       trailing={changedAt && formatTimeOn(changedAt, jobDate)}

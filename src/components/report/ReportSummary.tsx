@@ -27,7 +27,7 @@ interface Props {
 export function ReportSummary({ job, companyName, badges }: Props): ReactNode {
   const { t } = useTranslation(['report', 'common']);
   const { formatClockTime, formatNames } = useFormat();
-  const { formatPlace } = useEntryText(job.date);
+  const { formatLocation } = useEntryText(job.date);
   const status = useDisplayStatus()(job);
   const isStarted = job.startedAt !== null;
   const startLocation = { ...job, lat: job.startLat, lng: job.startLng };
@@ -82,7 +82,7 @@ export function ReportSummary({ job, companyName, badges }: Props): ReactNode {
           value={
             isStarted &&
             !job.isStartPending &&
-            formatPlace(startLocation, job.startedBy)
+            formatLocation(startLocation, job.startedBy)
           }
         />
         <ReportFact

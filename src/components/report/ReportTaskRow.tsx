@@ -20,13 +20,13 @@ export const ReportTaskRow = memo(function ReportTaskRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatTimeOn } = useFormat();
-  const { formatDelay, formatPlace } = useEntryText(jobDate);
+  const { formatDelay, formatLocation } = useEntryText(jobDate);
 
   if (isDoneAtSignOff(task)) {
     const details = task.isPending
       ? [t('syncState.pending')]
       : [
-          formatPlace(task, task.doneBy),
+          formatLocation(task, task.doneBy),
           formatDelay(task.doneAt, task.receivedAt),
         ];
     return (

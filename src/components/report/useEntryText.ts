@@ -12,7 +12,10 @@ import { useFormat } from '../../i18n/useFormat';
 export const CleanerIdContext = createContext<string | null>(null);
 
 interface EntryText {
-  formatPlace(location: EntryLocation, authorId: string | null): string | null;
+  formatLocation(
+    location: EntryLocation,
+    authorId: string | null,
+  ): string | null;
   /** "received 18:41" for an entry that arrived late. */
   formatDelay(at: string | null, receivedAt: string | null): string | null;
 }
@@ -22,7 +25,7 @@ export function useEntryText(jobDate: string): EntryText {
   const { formatAddress, formatTimeOn } = useFormat();
   const cleanerId = use(CleanerIdContext);
   return {
-    formatPlace(location, authorId) {
+    formatLocation(location, authorId) {
       if (cleanerId !== null && cleanerId !== authorId) {
         return null;
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SyncState } from '../../types/SyncState';
 import { Badge } from './Badge';
 
 const VARIANTS = {
@@ -7,11 +8,7 @@ const VARIANTS = {
   failed: { icon: 'circle-exclamation', color: 'danger' },
 } as const;
 
-export function SyncBadge({
-  state,
-}: {
-  state: 'synced' | 'pending' | 'failed';
-}): ReactNode {
+export function SyncBadge({ state }: { state: SyncState }): ReactNode {
   const { t } = useTranslation();
   return (
     state !== 'synced' && (

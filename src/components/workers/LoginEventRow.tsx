@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 /** Enough of a device id to tell two phones of the same model apart. */
 const DEVICE_SUFFIX_LENGTH = 4;
 
-function formatPlace({ address, lat, lng }: LoginEvent): string | null {
+function formatLocation({ address, lat, lng }: LoginEvent): string | null {
   const position = toCoordinates(lat, lng);
   return (
     address ??
@@ -30,7 +30,7 @@ export function LoginEventRow({ event }: { event: LoginEvent }): ReactNode {
     .slice(-DEVICE_SUFFIX_LENGTH)
     .toUpperCase();
   const device = `${event.deviceName ?? t('log.unknownDevice')} (${deviceSuffix})`;
-  const place = formatPlace(event);
+  const place = formatLocation(event);
   return (
     <RowFrame testID="login-event">
       <Avatar name={event.userName} />

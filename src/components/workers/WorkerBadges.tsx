@@ -1,13 +1,14 @@
 import type { User } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SyncState } from '../../types/SyncState';
 import { Row } from '../layout/Row';
 import { Badge } from '../ui/Badge';
 import { SyncBadge } from '../ui/SyncBadge';
 
 export interface WorkerBadgesProps {
   worker: User;
-  syncState?: 'synced' | 'pending' | 'failed';
+  syncState?: SyncState;
 }
 
 export function WorkerBadges({

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ApiError } from '../../api/ApiError';
+import { SESSION_KEY } from '../core/queryKeys';
 import { useApi } from '../core/useApi';
 import { useOnlineMutation } from '../core/useOnlineMutation';
 import { useAccountActions } from './useAccountActions';
@@ -16,7 +17,7 @@ export function useSetPassword(): UseMutationResult<
 > {
   return useOnlineMutation(
     (api, request: SetPasswordRequest) => api.post('/auth/password', request),
-    [['session']],
+    [SESSION_KEY],
   );
 }
 

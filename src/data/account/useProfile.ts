@@ -7,11 +7,10 @@ import type {
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useUserSync } from '../core/clientContexts';
+import { SESSION_KEY, USERS_KEY } from '../core/queryKeys';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useRecordOverlay } from '../core/useOverlay';
 import { useSession } from './useSession';
-
-const SESSION_KEY = ['session'];
 
 interface Profile {
   user: User;
@@ -53,7 +52,7 @@ export function useProfile(): Profile {
             fields: changes,
           },
         ],
-        invalidates: [SESSION_KEY, ['users']],
+        invalidates: [SESSION_KEY, USERS_KEY],
       }),
     updateCompany: changes =>
       enqueueWrite({

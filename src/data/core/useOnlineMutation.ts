@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../api/ApiClient';
 import type { ApiError } from '../../api/ApiError';
-import { refreshQueries } from '../../sync/cache/queryUpdates';
+import { refreshQueries, findQueries } from '../../sync/cache/queryUpdates';
 import { useUserContext } from './clientContexts';
 
 /**
@@ -19,11 +19,6 @@ export function useOnlineMutation<Input = void, Reply = unknown>(
   const { api, queryClient } = useUserContext();
   return useMutation({
     mutationFn: (input: Input) => sendRequest(api, input),
-    onSuccess: () =>
-      refreshQueries(
-        invalidates.flatMap(queryKey =>
-          queryClient.getQueryCache().findAll({ queryKey }),
-        ),
-      ),
+    onSuccess: () => refreshQueries(findQueries(queryClient, invalidates)),
   });
 }

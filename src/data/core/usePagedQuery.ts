@@ -2,7 +2,7 @@ import type { Page } from '@spruceline/contract';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { QueryParams } from '../../api/ApiClient';
-import type { ApiError } from '../../api/ApiError';
+import type { LoadStatus } from './LoadStatus';
 import { useApi } from './useApi';
 
 interface PagedQueryOptions {
@@ -14,13 +14,8 @@ interface PagedQueryOptions {
   staleTime?: number;
 }
 
-export interface PagedList<Item> {
+export interface PagedList<Item> extends LoadStatus {
   items: Item[];
-  /** True while there is neither data nor an error. */
-  isLoading: boolean;
-  /** The error of the latest request. `items` may still hold cached data. */
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
   hasMore: boolean;
   loadMore(): void;
   isLoadingMore: boolean;

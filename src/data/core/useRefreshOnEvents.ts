@@ -1,6 +1,6 @@
 import type { FeedEvent } from '@spruceline/contract';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { refreshQueries } from '../../sync/cache/queryUpdates';
+import { refreshQueries, findQueries } from '../../sync/cache/queryUpdates';
 import { useFeedEvents } from './useFeedEvents';
 
 /** Refetches the queries under the prefix `queryKey` when a relevant live event arrives. */
@@ -8,10 +8,10 @@ export function useRefreshOnEvents(
   queryKey: QueryKey,
   isRelevant: (event: FeedEvent) => boolean,
 ): void {
-  const queryCache = useQueryClient().getQueryCache();
+  const queryClient = useQueryClient();
   useFeedEvents(events => {
     if (events.some(isRelevant)) {
-      void refreshQueries(queryCache.findAll({ queryKey }));
+      void refreshQueries(findQueries(queryClient, [queryKey]));
     }
   });
 }

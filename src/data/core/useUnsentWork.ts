@@ -1,10 +1,7 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import {
-  getSyncStates,
-  type SyncState,
-  type UnsentWork,
-} from '../../sync/outbox/syncStates';
+import { getSyncStates, type UnsentWork } from '../../sync/outbox/syncStates';
+import type { SyncState } from '../../types/SyncState';
 import { useUserContext } from './clientContexts';
 
 export function useUnsentWork(): UnsentWork {

@@ -6,6 +6,7 @@ import {
   type UpdateCustomer,
 } from '@spruceline/contract';
 import type { NewWrite, Write, WriteSummary } from '../../store/Write';
+import { USERS_KEY, REPEATS_KEY } from '../core/queryKeys';
 import { customerKeys } from './customerKeys';
 import { sortCustomers } from './customerSearch';
 
@@ -78,9 +79,9 @@ export function toCustomerWrite(
 /** The queries whose data can change with a customer's records. */
 export const DEPENDENT_QUERY_KEYS = [
   customerKeys.all,
-  ['users'],
+  USERS_KEY,
   ['jobs'],
-  ['repeats'],
+  REPEATS_KEY,
 ];
 
 export function isCustomerWrite(write: Write): boolean {

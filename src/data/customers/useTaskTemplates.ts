@@ -8,8 +8,8 @@ import { useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '../../api/ApiError';
 import { fetchAllItems } from '../../api/fetchAllItems';
+import type { LoadStatus } from '../core/LoadStatus';
 import { useApi } from '../core/useApi';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useListOverlay } from '../core/useOverlay';
@@ -20,11 +20,8 @@ const PATH = '/task-templates';
 const NO_TEMPLATES: TaskTemplate[] = [];
 
 /** Sorted by area type and name, and available offline. */
-export function useTaskTemplates(): {
+export function useTaskTemplates(): LoadStatus & {
   templates: TaskTemplate[];
-  isLoading: boolean;
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
 } {
   const api = useApi();
   const { data, isLoading, error, refetch } = useQuery({

@@ -2,6 +2,7 @@ import { type Contact, getContactLabel, type User } from '@spruceline/contract';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import { useLanguage } from '../../i18n/useLanguage';
+import { USERS_KEY } from '../core/queryKeys';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useUsers } from '../workers/useUsers';
 
@@ -30,7 +31,7 @@ export function useWebViewAccess(contact: Contact): WebViewAccess {
   const sharedFields = {
     recordId: customerId,
     dependsOn: [contact.id],
-    invalidates: [['users']],
+    invalidates: [USERS_KEY],
   };
 
   return {

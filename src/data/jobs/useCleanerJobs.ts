@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { ApiError } from '../../api/ApiError';
 import { sortJobs } from '../../sync/jobs/jobLists';
 import {
   getJobSummaryViews,
@@ -12,18 +11,15 @@ import {
 } from '../../sync/jobs/schedule';
 import { useSession } from '../account/useSession';
 import { useUserContext } from '../core/clientContexts';
+import type { LoadStatus } from '../core/LoadStatus';
 import { useStructuralSharing } from '../core/useStructuralSharing';
 import { useDeferredUnsentWork } from '../core/useUnsentWork';
 
-interface CleanerJobs {
+interface CleanerJobs extends LoadStatus {
   /** From yesterday to 7 days ahead, and every running job, earliest first. */
   items: JobSummaryView[];
-  isLoading: boolean;
   /** False until the jobs have been loaded once on this device. */
   hasData: boolean;
-  /** The error of the latest request. `items` may still hold cached data. */
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
 }
 
 export function useCleanerJobs(): CleanerJobs {

@@ -1,18 +1,15 @@
 import type { Attention, AttentionGroup } from '@spruceline/contract';
 import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
-import type { ApiError } from '../../api/ApiError';
+import type { LoadStatus } from '../core/LoadStatus';
 import { useApi } from '../core/useApi';
 import { useListOverlay } from '../core/useOverlay';
 import { officeKeys, POLL_INTERVAL_MS } from './officeKeys';
 
 const EMPTY_GROUP: AttentionGroup<never> = { count: 0, items: [] };
 
-export interface AttentionResult extends Attention {
+export interface AttentionResult extends Attention, LoadStatus {
   totalCount: number;
-  isLoading: boolean;
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
 }
 
 /** Drops the items that a write in the outbox has handled. */

@@ -2,7 +2,7 @@ import type { Irregularity, Severity } from '@spruceline/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '../../api/ApiError';
+import type { LoadStatus } from '../core/LoadStatus';
 import { useApi } from '../core/useApi';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useListOverlay, useRecordOverlay } from '../core/useOverlay';
@@ -10,11 +10,8 @@ import { type PagedList, usePagedQuery } from '../core/usePagedQuery';
 import { officeKeys } from './officeKeys';
 import { useCachedIrregularity } from './useCachedIrregularity';
 
-interface IrregularityResult {
+interface IrregularityResult extends LoadStatus {
   irregularity: Irregularity | undefined;
-  isLoading: boolean;
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
 }
 
 export function useIrregularities(filter: {

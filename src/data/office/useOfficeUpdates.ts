@@ -1,7 +1,11 @@
 import type { Dashboard, FeedEvent } from '@spruceline/contract';
 import { useEffect } from 'react';
 import type { Write } from '../../store/Write';
-import { refreshQueries, updateQueryData } from '../../sync/cache/queryUpdates';
+import {
+  refreshQueries,
+  updateQueryData,
+  findQueries,
+} from '../../sync/cache/queryUpdates';
 import { applyEventToSummary } from '../../sync/jobs/jobUpdates';
 import { useUserContext } from '../core/clientContexts';
 import { useFeedEvents } from '../core/useFeedEvents';
@@ -42,9 +46,7 @@ export function useOfficeUpdates(): void {
     () =>
       outbox.store.subscribe(({ items }, previous) => {
         if (hasUnsentWrite(previous.items) && !hasUnsentWrite(items)) {
-          void refreshQueries(
-            queryClient.getQueryCache().findAll({ queryKey: officeKeys.all }),
-          );
+          void refreshQueries(findQueries(queryClient, [officeKeys.all]));
         }
       }),
     [outbox, queryClient],

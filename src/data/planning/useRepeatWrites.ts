@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { NewWrite } from '../../store/Write';
 import { jobKeys } from '../../sync/jobs/jobKeys';
+import { REPEATS_KEY } from '../core/queryKeys';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import type { CustomerSite } from './jobPreviews';
 import { listPlanDependencies } from './listPlanDependencies';
@@ -40,7 +41,7 @@ export function useRepeatWrites(): RepeatWrites {
       kind: `repeat.${action}`,
       recordId: id,
       summary: { subject: siteName, detail: t(`writes.repeat.${action}`) },
-      invalidates: [['repeats'], jobKeys.all],
+      invalidates: [REPEATS_KEY, jobKeys.all],
     };
   }
 

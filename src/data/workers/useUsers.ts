@@ -2,24 +2,19 @@ import { foldText, type User } from '@spruceline/contract';
 import { useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import type { ApiError } from '../../api/ApiError';
 import { fetchAllItems } from '../../api/fetchAllItems';
+import type { LoadStatus } from '../core/LoadStatus';
+import { USERS_KEY } from '../core/queryKeys';
 import { useApi } from '../core/useApi';
 import { useListOverlay } from '../core/useOverlay';
 
 const NO_USERS: User[] = [];
 
-interface ListStatus {
-  isLoading: boolean;
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
-}
-
 /** Every account of the company, sorted by name and available offline. For admins. */
-export function useUsers(): ListStatus & { users: User[] } {
+export function useUsers(): LoadStatus & { users: User[] } {
   const api = useApi();
   const { data, isLoading, error, refetch } = useQuery({
-    queryKey: ['users'],
+    queryKey: USERS_KEY,
     queryFn: () => fetchAllItems<User>(api, '/users'),
     gcTime: Infinity,
   });
@@ -32,7 +27,7 @@ export function useUsers(): ListStatus & { users: User[] } {
 }
 
 /** The admins and cleaners, deactivated ones included. */
-export function useWorkers(): ListStatus & { workers: User[] } {
+export function useWorkers(): LoadStatus & { workers: User[] } {
   const { users, ...status } = useUsers();
   const workers = useMemo(
     () => users.filter(user => user.role !== 'customer'),

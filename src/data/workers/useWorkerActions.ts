@@ -1,6 +1,7 @@
 import type { UpdateUserRequest, User } from '@spruceline/contract';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../account/useSession';
+import { SESSION_KEY, USERS_KEY } from '../core/queryKeys';
 import { useEnqueueWrite } from '../core/useEnqueueWrite';
 import { useWorkers } from './useUsers';
 
@@ -40,7 +41,7 @@ export function useWorkerActions(): WorkerActions {
         recordId: id,
         summary: { subject: name, detail: t('write.invited') },
         previews: [{ collection: 'users', id, action: 'create', fields }],
-        invalidates: [['users']],
+        invalidates: [USERS_KEY],
       });
     },
     updateWorker({ id, name, role }, changes) {
@@ -56,7 +57,7 @@ export function useWorkerActions(): WorkerActions {
         previews: [
           { collection: 'users', id, action: 'update', fields: changes },
         ],
-        invalidates: [['users'], ['session']],
+        invalidates: [USERS_KEY, SESSION_KEY],
       });
     },
   };

@@ -1,18 +1,15 @@
 import { getEarliestOpenDate, LIMITS } from '@spruceline/contract';
-import type { ApiError } from '../../api/ApiError';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../account/useSession';
+import type { LoadStatus } from '../core/LoadStatus';
 import type { JobSummaryView } from '../jobs/jobTypes';
 import { useJobList } from '../jobs/useJobList';
 
-interface WorkerJobs {
+interface WorkerJobs extends LoadStatus {
   runningJobs: JobSummaryView[];
   /** The scheduled jobs from which deactivation removes the worker. */
   futureJobs: JobSummaryView[];
   hasMoreFutureJobs: boolean;
-  isLoading: boolean;
-  error: ApiError | null;
-  refetch(): Promise<unknown>;
 }
 
 export function useWorkerJobs(workerId: string): WorkerJobs {

@@ -13,6 +13,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useToast } from '../../components/ui/useToast';
 import { useSetPassword } from '../../data/account/useAccountRequests';
 import { useProfile } from '../../data/account/useProfile';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import type { StackScreenProps } from '../../types/routes/params';
 
@@ -24,6 +25,7 @@ export function PasswordEditScreen({
   const setPassword = useSetPassword();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
+  const showError = useErrorToast();
   const form = useFormik<SetPasswordRequest>({
     initialValues: {
       password: '',
@@ -41,7 +43,7 @@ export function PasswordEditScreen({
           if (error.code === 'wrong_password') {
             setFieldError('currentPassword', getErrorMessage(error));
           } else {
-            showToast(getErrorMessage(error), { isError: true });
+            showError(error);
           }
         },
       }),

@@ -8,8 +8,8 @@ import type { PopoverProps } from '../../components/ui/Popover';
 import { useToast } from '../../components/ui/useToast';
 import { useSession } from '../../data/account/useSession';
 import { useResendInvitation } from '../../data/workers/useInvitation';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
 import type { ContactDialogKind } from './ContactDialog';
 
 interface Props extends Omit<PopoverProps, 'title'> {
@@ -32,15 +32,17 @@ export function ContactMenu({
   const { callPhone, writeEmail } = useExternalLinks();
   const resend = useResendInvitation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { id: contactId, customerId, email, phone } = contact;
 
   // The menu is closed by then, and the callbacks of `mutate` need a mounted component.
   function resendInvitation(userId: string): void {
-    resend.mutateAsync(userId).then(
-      () => showToast(t('workers:invitation.sent', { email })),
-      error => showToast(getErrorMessage(error), { isError: true }),
-    );
+    resend
+      .mutateAsync(userId)
+      .then(
+        () => showToast(t('workers:invitation.sent', { email })),
+        showError,
+      );
   }
 
   const handlers = {

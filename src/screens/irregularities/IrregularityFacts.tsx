@@ -18,7 +18,7 @@ export function IrregularityFacts({
   const { t } = useTranslation(['office', 'common']);
   const navigation = useNavigation();
   const { formatDay, today } = useFormat();
-  const { formatPlace } = useEntryText(today);
+  const { formatLocation } = useEntryText(today);
   const { callPhone, openMap } = useExternalLinks();
   const { jobId, customerId } = irregularity;
   const { job } = useJob(jobId);
@@ -54,7 +54,7 @@ export function IrregularityFacts({
       ) : null}
       <LinkRow
         icon="location-dot"
-        title={formatPlace(irregularity, irregularity.reportedBy) ?? ''}
+        title={formatLocation(irregularity, irregularity.reportedBy) ?? ''}
         caption={t('irregularity.place')}
         onPress={
           position

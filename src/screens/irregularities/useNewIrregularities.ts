@@ -33,14 +33,14 @@ export function useNewIrregularities(): NewIrregularities {
   );
 
   useEffect(() => {
-    const urgentOnes = irregularities.filter(
+    const urgentIrregularities = irregularities.filter(
       ({ severity }) => severity === 'high',
     );
-    if (urgentOnes.length === irregularities.length) {
+    if (urgentIrregularities.length === irregularities.length) {
       return undefined;
     }
     const timer = setTimeout(
-      () => setIrregularities(urgentOnes),
+      () => setIrregularities(urgentIrregularities),
       DISPLAY_DURATION_MS,
     );
     return () => clearTimeout(timer);

@@ -26,7 +26,9 @@ export function IrregularityForm({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation(['cleaner', 'common']);
   const navigation = useNavigation();
   const showToast = useToast();
-  const { form, outcome, isDraftStored, discard } = useIrregularityForm(job.id);
+  const { form, outcome, isDraftStored, discardDraft } = useIrregularityForm(
+    job.id,
+  );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   useLocationWatch(useIsFocused());
 
@@ -51,7 +53,7 @@ export function IrregularityForm({ job }: { job: JobSummary }): ReactNode {
             label: t('common:actions.discard'),
             disabled: outcome !== null,
             onPress: isDraftEmpty(form.values)
-              ? discard
+              ? discardDraft
               : () => setIsConfirmingDiscard(true),
           }}
           primary={{ label: t('irregularity.send'), onPress: form.submitForm }}
@@ -89,7 +91,7 @@ export function IrregularityForm({ job }: { job: JobSummary }): ReactNode {
         cancelLabel={t('common:discard.keep')}
         confirmLabel={t('irregularity.discardConfirm')}
         onClose={() => setIsConfirmingDiscard(false)}
-        onConfirm={discard}
+        onConfirm={discardDraft}
       />
     </Screen>
   );

@@ -26,7 +26,7 @@ interface IrregularityFormState {
   outcome: Outcome | null;
   /** False when the latest values could not be stored. */
   isDraftStored: boolean;
-  discard: () => void;
+  discardDraft: () => void;
 }
 
 export function useIrregularityForm(jobId: string): IrregularityFormState {
@@ -78,12 +78,12 @@ export function useIrregularityForm(jobId: string): IrregularityFormState {
     }
   }, [form.values, outcome, saveDraft, clearDraft]);
 
-  function discard(): void {
+  function discardDraft(): void {
     setOutcome('discarded');
     if (form.values.photoFileName) {
       void files.deleteFile(form.values.photoFileName);
     }
   }
 
-  return { form, outcome, isDraftStored, discard };
+  return { form, outcome, isDraftStored, discardDraft };
 }

@@ -7,6 +7,7 @@ import {
 } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import {
   type CustomerSite,
   previewTasks,
@@ -20,7 +21,6 @@ import {
   createTaskChoices,
   DEFAULT_VALUES,
   getCustomerSite,
-  pickChangedFields,
   type PlanValues,
   toJobRequest,
 } from './planValues';
@@ -36,8 +36,8 @@ function toJobEdit(values: PlanValues, initialValues: PlanValues): UpdateJob {
   const initial = toJobRequest(initialValues);
   const current = toJobRequest(values);
   return pickChangedFields<UpdateJob>(
-    { ...initial, tasks: [], removedTaskIds: [] },
     { ...current, ...diffPlannedTasks(initial.tasks, current.tasks) },
+    { ...initial, tasks: [], removedTaskIds: [] },
   );
 }
 

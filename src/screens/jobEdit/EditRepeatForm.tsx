@@ -6,6 +6,7 @@ import {
 } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useToast } from '../../components/ui/useToast';
@@ -16,11 +17,7 @@ import { useSaveAction } from '../../hooks/useSaveAction';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { PlanForm } from './PlanForm';
-import {
-  createTaskChoices,
-  pickChangedFields,
-  toRepeatRequest,
-} from './planValues';
+import { createTaskChoices, toRepeatRequest } from './planValues';
 import { usePlanForm } from './usePlanForm';
 
 interface Props {
@@ -60,8 +57,8 @@ export function EditRepeatForm({
         : {},
     enqueuePlan(values, initialValues) {
       const { siteId, startDate, ...edit } = pickChangedFields(
-        toRepeatRequest(initialValues),
         toRepeatRequest(values),
+        toRepeatRequest(initialValues),
       );
       if (Object.keys(edit).length > 0) {
         updateRepeat(repeat, { ...edit, from: values.date });

@@ -47,7 +47,7 @@ export function PlanForm({
   const { t } = useTranslation('planning');
   const device = useDevice();
   const customerSite = sites.find(({ site }) => site.id === form.values.siteId);
-  const isSiteGone = form.values.siteId !== '' && !customerSite;
+  const isSiteUnavailable = form.values.siteId !== '' && !customerSite;
 
   function changeSite(siteId: string): void {
     const site = sites.find(option => option.site.id === siteId)?.site;
@@ -99,7 +99,7 @@ export function PlanForm({
       footer={
         <PlanFooter
           form={form}
-          refusal={isSiteGone ? 'site_archived' : refusal}
+          refusal={isSiteUnavailable ? 'site_archived' : refusal}
         />
       }
     >

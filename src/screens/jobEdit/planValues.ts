@@ -6,7 +6,6 @@ import {
   type RepeatTask,
   type Site,
 } from '@spruceline/contract';
-import { isEqual, pickBy } from 'es-toolkit';
 import type { CustomerSite } from '../../data/planning/jobPreviews';
 
 export interface TaskChoice extends PlannedTask {
@@ -130,14 +129,4 @@ export function toRepeatRequest(
     intervalWeeks: values.intervalWeeks,
     tasks: tasks.map(({ areaId, label }) => ({ areaId, label })),
   };
-}
-
-export function pickChangedFields<Fields extends object>(
-  initial: Fields,
-  current: Fields,
-): Partial<Fields> {
-  return pickBy(
-    current,
-    (value, name) => !isEqual(value, initial[name as keyof Fields]),
-  );
 }

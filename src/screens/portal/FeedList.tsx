@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FeedItem } from '../../components/feed/FeedItem';
-import { selectStandingEvents } from '../../components/feed/feedRows';
+import { omitRevertedTicks } from '../../components/feed/feedRows';
 import { NewRowsButton } from '../../components/feed/NewRowsButton';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -72,7 +72,7 @@ export function FeedList({
     showsSite,
     lastVisitSeq,
   );
-  const newCount = selectStandingEvents(
+  const newCount = omitRevertedTicks(
     feed.items.filter(event => event.seq > (seenSeq ?? Infinity)),
   ).length;
   const newLabel = t(feed.hasNewerEvents ? 'feed.manyNew' : 'feed.new', {

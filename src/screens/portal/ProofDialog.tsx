@@ -1,4 +1,3 @@
-import { addDays } from '@spruceline/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
@@ -9,6 +8,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Select } from '../../components/ui/Select';
 import type { SiteOption } from '../../data/portal/useLiveOverview';
 import { useProofDownload } from '../../data/portal/useProofDownload';
+import { getMonthRange } from '../../i18n/getMonthRange';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import type { DateRange } from '../../types/DateRange';
@@ -18,11 +18,9 @@ const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
 function getPresetRanges(
   today: string,
 ): Record<(typeof PRESETS)[number], DateRange> {
-  const monthStart = `${today.slice(0, 7)}-01`;
-  const lastMonthEnd = addDays(monthStart, -1);
   return {
-    thisMonth: { from: monthStart, to: today },
-    lastMonth: { from: `${lastMonthEnd.slice(0, 7)}-01`, to: lastMonthEnd },
+    thisMonth: { ...getMonthRange(today, 0), to: today },
+    lastMonth: getMonthRange(today, -1),
     thisYear: { from: `${today.slice(0, 4)}-01-01`, to: today },
   };
 }

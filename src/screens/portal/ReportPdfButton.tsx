@@ -2,16 +2,14 @@ import type { JobSummary } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/IconButton';
-import { useToast } from '../../components/ui/useToast';
 import { useReportPdf } from '../../data/report/useReportPdf';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../i18n/useFormat';
 
 export function ReportPdfButton({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('portal');
   const { formatDate } = useFormat();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { sharePdf, isPending } = useReportPdf();
   return (
     <IconButton
@@ -22,11 +20,7 @@ export function ReportPdfButton({ job }: { job: JobSummary }): ReactNode {
         date: formatDate(job.date),
       })}
       loading={isPending}
-      onPress={() =>
-        sharePdf(job).catch(error =>
-          showToast(getErrorMessage(error), { isError: true }),
-        )
-      }
+      onPress={() => sharePdf(job).catch(showError)}
     />
   );
 }

@@ -30,7 +30,7 @@ export function ReportIrregularity({
 }: Props): ReactNode {
   const { t } = useTranslation(['report', 'common']);
   const { formatTimeOn } = useFormat();
-  const { formatDelay, formatPlace } = useEntryText(jobDate);
+  const { formatDelay, formatLocation } = useEntryText(jobDate);
   const { at, severity, resolved, resolvedAt } = irregularity;
   const category = t(`common:category.${irregularity.category}`);
   return (
@@ -39,7 +39,7 @@ export function ReportIrregularity({
       caption={joinParts(
         formatTimeOn(at, jobDate),
         irregularity.reportedByName,
-        formatPlace(irregularity, irregularity.reportedBy),
+        formatLocation(irregularity, irregularity.reportedBy),
         formatDelay(at, irregularity.receivedAt),
       )}
       color={resolved ? 'accent' : SEVERITY_COLORS[severity]}

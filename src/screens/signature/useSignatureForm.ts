@@ -5,10 +5,9 @@ import * as z from 'zod';
 import { useValidator } from '../../components/form/useValidator';
 import type { SignaturePadHandle } from '../../components/signature/SignaturePad';
 import { containsLine, type Stroke } from '../../components/signature/strokes';
-import { useToast } from '../../components/ui/useToast';
 import { useJobActions } from '../../data/jobs/useJobActions';
 import { useDevice } from '../../device/DeviceContext';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 
 const formSchema = z.object({ signerName: signerNameSchema });
 type FormValues = z.input<typeof formSchema>;
@@ -32,8 +31,7 @@ export function useSignatureForm(
   at: string | undefined,
 ): SignatureFormState {
   const { createId, files } = useDevice();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { completeJob } = useJobActions(jobId);
   const padRef = useRef<SignaturePadHandle>(null);
   const [id] = useState(createId);
@@ -61,10 +59,7 @@ export function useSignatureForm(
     async onSubmit(values) {
       if (hasSignature && padRef.current) {
         const { signerName } = formSchema.parse(values);
-        await saveSignature(padRef.current, signerName).catch(
-          (error: unknown) =>
-            showToast(getErrorMessage(error), { isError: true }),
-        );
+        await saveSignature(padRef.current, signerName).catch(showError);
       }
     },
   });

@@ -42,7 +42,7 @@ export function AreasSection({ form, initialAreaId }: Props): ReactNode {
   }
 
   /** Inserts or moves `area` so that it is at `index`. */
-  function putArea(area: AreaValues, index: number): void {
+  function insertArea(area: AreaValues, index: number): void {
     const otherAreas = areas.filter(({ id }) => id !== area.id);
     setAreas([...otherAreas.slice(0, index), area, ...otherAreas.slice(index)]);
   }
@@ -51,7 +51,7 @@ export function AreasSection({ form, initialAreaId }: Props): ReactNode {
     { name, type, defaultTasks }: Omit<AreaValues, 'id' | 'archived'>,
     index: number,
   ): void {
-    putArea(
+    insertArea(
       {
         id: device.createId(),
         name: getUnusedAreaName(name, activeAreas),
@@ -88,7 +88,7 @@ export function AreasSection({ form, initialAreaId }: Props): ReactNode {
             }
             canMoveUp={index > 0}
             canMoveDown={index < activeAreas.length - 1}
-            onMove={offset => putArea(area, index + offset)}
+            onMove={offset => insertArea(area, index + offset)}
           >
             <AreaFields
               form={form}
@@ -112,7 +112,7 @@ export function AreasSection({ form, initialAreaId }: Props): ReactNode {
                   icon="box-archive"
                   label={t('area.archive')}
                   onPress={() =>
-                    putArea({ ...storedArea, archived: true }, areas.length)
+                    insertArea({ ...storedArea, archived: true }, areas.length)
                   }
                 />
               ) : (
@@ -143,7 +143,7 @@ export function AreasSection({ form, initialAreaId }: Props): ReactNode {
               label={t('site.restore')}
               aria-label={t('area.restore', { name: area.name })}
               onPress={() =>
-                putArea({ ...area, archived: false }, activeAreas.length)
+                insertArea({ ...area, archived: false }, activeAreas.length)
               }
             />
           }

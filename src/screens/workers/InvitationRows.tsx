@@ -5,21 +5,21 @@ import { BarRow } from '../../components/ui/BarRow';
 import { useToast } from '../../components/ui/useToast';
 import { useSession } from '../../data/account/useSession';
 import { useResendInvitation } from '../../data/workers/useInvitation';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { SignInCodeDialog } from './SignInCodeDialog';
 
 export function InvitationRows({ worker }: { worker: User }): ReactNode {
   const { t } = useTranslation('workers');
   const { canSendMail } = useSession().server;
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const resend = useResendInvitation();
   const [isCodeShown, setIsCodeShown] = useState(false);
 
   function resendInvitation(): void {
     resend.mutate(worker.id, {
       onSuccess: () => showToast(t('invitation.sent', { email: worker.email })),
-      onError: error => showToast(getErrorMessage(error), { isError: true }),
+      onError: showError,
     });
   }
 

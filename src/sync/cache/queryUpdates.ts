@@ -4,7 +4,7 @@ import {
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop, uniq, uniqBy } from 'es-toolkit';
 import { isRefusal } from '../../api/ApiError';
 
 /** A query with `gcTime: Infinity` is kept current for offline use. */
@@ -36,6 +36,18 @@ export function updateQueryData<Data>(
     query.promise?.then(applyUpdate, noop);
   }
   applyUpdate();
+}
+
+/** Returns each query under one of `keyPrefixes` once. */
+export function findQueries(
+  queryClient: QueryClient,
+  keyPrefixes: readonly QueryKey[],
+): Query[] {
+  return uniq(
+    uniqBy(keyPrefixes, queryKey => hashKey(queryKey)).flatMap(queryKey =>
+      queryClient.getQueryCache().findAll({ queryKey }),
+    ),
+  );
 }
 
 async function refreshQuery(query: Query): Promise<void> {

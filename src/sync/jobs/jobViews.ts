@@ -1,11 +1,8 @@
 import type { Job, JobSummary } from '@spruceline/contract';
 import { uniqBy } from 'es-toolkit';
+import type { SyncState } from '../../types/SyncState';
 import { overlayRecord, overlayRecords } from '../outbox/previews';
-import {
-  getSyncStates,
-  type SyncState,
-  type UnsentWork,
-} from '../outbox/syncStates';
+import { getSyncStates, type UnsentWork } from '../outbox/syncStates';
 import type { UserContext } from '../UserContext';
 import { toJobSummary } from './jobLists';
 import { overlayJob, type TaskView } from './overlayJob';

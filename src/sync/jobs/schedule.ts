@@ -15,7 +15,7 @@ import { partition, uniqBy } from 'es-toolkit';
 import { fetchAllItems } from '../../api/fetchAllItems';
 import type { Unsubscribe } from '../../device/Device';
 import { BackgroundTask } from '../BackgroundTask';
-import { refreshQueries } from '../cache/queryUpdates';
+import { refreshQueries, findQueries } from '../cache/queryUpdates';
 import type { LiveFeed } from '../live/LiveFeed';
 import type { UserContext } from '../UserContext';
 import { jobKeys, type JobFilter } from './jobKeys';
@@ -100,7 +100,7 @@ function mayChangeSiteAccess(event: FeedEvent): boolean {
 }
 
 /** Keeps a cleaner's jobs cached with their tasks, whichever screen is open. */
-export function keepScheduleReady(
+export function startSchedulePrefetch(
   context: UserContext,
   liveFeed: LiveFeed,
 ): Unsubscribe[] {
@@ -110,11 +110,8 @@ export function keepScheduleReady(
     refetchInterval: HOUR_MS,
   });
   const refreshTask = new BackgroundTask(async () => {
-    if (
-      !(await refreshQueries(
-        queryClient.getQueryCache().findAll({ queryKey: jobKeys.schedule }),
-      ))
-    ) {
+    const queries = findQueries(queryClient, [jobKeys.schedule]);
+    if (!(await refreshQueries(queries))) {
       throw new Error('The schedule could not be refetched');
     }
   });

@@ -94,7 +94,7 @@ async function reportUpload(
   uploads.update([id], () => ({ isReported: true }));
 }
 
-/** Tells admins what is stuck on this device. Rejects if a request failed. */
+/** Tells admins what has failed on this device. Rejects if a request failed. */
 export async function reportProblems(context: UserContext): Promise<void> {
   const { outbox, uploads, problemReports } = context;
   const recordIds = uniq(

@@ -18,11 +18,6 @@ function storeReply(context: UserContext, write: Write, reply: unknown): void {
     context.jobCache.storeJob(reply as Job);
   } else if (write.reply === 'irregularity') {
     context.jobCache.storeIrregularity(reply as Irregularity);
-  } else if (write.reply) {
-    const { queryKey } = write.reply;
-    // A response in flight may predate the write.
-    void context.queryClient.cancelQueries({ queryKey, exact: true });
-    context.queryClient.setQueryData(queryKey, reply);
   }
 }
 

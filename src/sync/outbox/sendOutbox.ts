@@ -1,20 +1,10 @@
-import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
-import { noop, uniq, uniqBy } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import type { Write } from '../../store/Write';
-import { isPinned, refreshQueries } from '../cache/queryUpdates';
+import { isPinned, refreshQueries, findQueries } from '../cache/queryUpdates';
 import { jobKeys } from '../jobs/jobKeys';
 import type { UserContext } from '../UserContext';
 import { selectBatch } from './selectBatch';
 import { sendBatch } from './sendBatch';
-
-function findQueries(context: UserContext, queryKeys: QueryKey[]): Query[] {
-  const queryCache = context.queryClient.getQueryCache();
-  return uniq(
-    uniqBy(queryKeys, queryKey => hashKey(queryKey)).flatMap(queryKey =>
-      queryCache.findAll({ queryKey }),
-    ),
-  );
-}
 
 /**
  * A confirmed write stays in the outbox until the stored cache has its effect,
@@ -26,7 +16,7 @@ async function removeConfirmedWrites(context: UserContext): Promise<void> {
     return;
   }
   const queries = findQueries(
-    context,
+    context.queryClient,
     writes.flatMap(write => write.invalidates ?? []),
   );
   // These are not refetched, and would show their old data when mounted again.
@@ -61,12 +51,10 @@ export async function sendOutbox(context: UserContext): Promise<void> {
 
 /** Another tab got the reply to `write`, so this tab refetches in its place. */
 export function confirmWithoutReply(write: Write): Write {
-  const { reply, recordId, invalidates = [] } = write;
-  const replyKey =
-    typeof reply === 'object' ? reply.queryKey : jobKeys.detail(recordId);
+  const { recordId, invalidates = [] } = write;
   return {
     ...write,
     isConfirmed: true,
-    invalidates: [...invalidates, replyKey],
+    invalidates: [...invalidates, jobKeys.detail(recordId)],
   };
 }

@@ -1,8 +1,6 @@
 import type { PendingUpload } from '../../store/PendingUpload';
 import type { Write } from '../../store/Write';
-
-/** Any state but `synced` shows as "Not synced". */
-export type SyncState = 'synced' | 'pending' | 'failed';
+import type { SyncState } from '../../types/SyncState';
 
 export interface UnsentWork {
   writes: readonly Write[];

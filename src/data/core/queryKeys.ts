@@ -1,0 +1,3 @@
+export const SESSION_KEY = ['session'];
+export const USERS_KEY = ['users'];
+export const REPEATS_KEY = ['repeats'];
