@@ -14,6 +14,7 @@ export function BrowserProblemPage({
     <View role="main" style={styles.page}>
       <EmptyState
         icon="lock"
+        headingLevel={1}
         title={t(`${problem}.title`)}
         message={t(`${problem}.message`)}
       />

@@ -9,6 +9,7 @@ import { Text } from './Text';
 interface Props {
   icon: IconName;
   title: string;
+  headingLevel?: 1;
   message?: string;
   action?: ComponentProps<typeof Button>;
   /** Smaller, for use inside a card. */
@@ -20,6 +21,7 @@ interface Props {
 export function EmptyState({
   icon,
   title,
+  headingLevel,
   message,
   action,
   compact,
@@ -29,7 +31,11 @@ export function EmptyState({
     <View style={[styles.state, compact && styles.compact]}>
       <Avatar icon={icon} size={compact ? 40 : 64} />
       <View style={styles.text}>
-        <Text variant={compact ? 'label' : 'title'} align="center">
+        <Text
+          variant={compact ? 'label' : 'title'}
+          headingLevel={headingLevel}
+          align="center"
+        >
           {title}
         </Text>
         {message ? (
