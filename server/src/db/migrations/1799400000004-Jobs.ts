@@ -67,7 +67,6 @@ export class Jobs1799400000004 extends ForwardMigration {
       END LOOP;
       RETURN assigned_jobs;
     END $$;
-    CREATE FUNCTION actor_job_id() RETURNS uuid LANGUAGE sql STABLE RETURN (actor_job_ids())[1];
 
     CREATE TABLE repeats (
       id uuid PRIMARY KEY,

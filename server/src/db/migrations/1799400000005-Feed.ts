@@ -61,7 +61,7 @@ export class Feed1799400000005 extends ForwardMigration {
     -- Most events are ticks. These serve a filter on the other types.
     CREATE INDEX ON feed_events (company_id, seq) WHERE type <> 'task_done';
     CREATE INDEX ON feed_events (customer_id, seq) WHERE type <> 'task_done';
-    ${createPolicies('feed_events', { select: IS_IN_AUDIENCE, insert: `job_id = (SELECT actor_job_id()) OR ${MAY_WRITE_JOB}` })}
+    ${createPolicies('feed_events', { select: IS_IN_AUDIENCE, insert: `job_id = ANY ((SELECT actor_job_ids())::uuid[]) OR ${MAY_WRITE_JOB}` })}
 
     -- An index of feed_events by worker. The policy of feed_events still applies.
     CREATE TABLE worker_events (

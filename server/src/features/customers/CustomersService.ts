@@ -17,6 +17,7 @@ import type { Transaction } from '../../db/Transaction';
 import { toPage } from '../../http/pagination';
 import { ProblemError, requireFound } from '../../http/ProblemError';
 import { JobEntity } from '../jobs/entities';
+import { createCustomerCondition } from './createCustomerCondition';
 import { CustomerEntity } from './entities';
 import { redactCustomer } from './redaction';
 import { decodeNameCursor } from './sortKeys';
@@ -59,16 +60,9 @@ export class CustomersService {
       const rows = await transaction.query<{ id: string; foldedName: string }>(
         `SELECT id, folded_name FROM customers
          WHERE company_id = $1 AND (folded_name, id) > ($2, $3) AND ${searchColumn} LIKE ALL ($4)
-           AND ($5::boolean IS NULL OR active = $5) AND ($6::uuid IS NULL OR id = $6)
-         ORDER BY folded_name, id LIMIT $7`,
-        [
-          actor.companyId,
-          ...sortKey,
-          patterns,
-          query.active,
-          actor.customerId,
-          query.limit + 1,
-        ],
+           AND ($5::boolean IS NULL OR active = $5) AND ${createCustomerCondition('id', actor.role)}
+         ORDER BY folded_name, id LIMIT $6`,
+        [actor.companyId, ...sortKey, patterns, query.active, query.limit + 1],
       );
       const { items, nextCursor } = toPage(rows, query.limit, row => [
         row.foldedName,

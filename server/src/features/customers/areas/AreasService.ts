@@ -15,6 +15,7 @@ import type { Transaction } from '../../../db/Transaction';
 import { decodeCursor, toPage } from '../../../http/pagination';
 import { ProblemError, requireFound } from '../../../http/ProblemError';
 import { TaskEntryEntity } from '../../jobs/entities';
+import { createCustomerCondition } from '../createCustomerCondition';
 import { AreaEntity, SiteEntity } from '../entities';
 import { LOWEST_ID } from '../sortKeys';
 import { CustomerStore } from '../store/CustomerStore';
@@ -57,6 +58,7 @@ export class AreasService {
       const areas = await transaction.query<AreaEntity>(
         `SELECT * FROM areas
          WHERE company_id = $1 AND ($2::uuid IS NULL OR site_id = $2) AND (site_id, sort_order, id) > ($3, $4, $5)
+           AND ${createCustomerCondition('customer_id', actor.role)}
          ORDER BY site_id, sort_order, id LIMIT $6`,
         [actor.companyId, query.siteId, ...sortKey, query.limit + 1],
       );

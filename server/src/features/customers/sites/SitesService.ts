@@ -15,6 +15,7 @@ import type { Transaction } from '../../../db/Transaction';
 import { toPage } from '../../../http/pagination';
 import { requireFound } from '../../../http/ProblemError';
 import { JobEntity } from '../../jobs/entities';
+import { createCustomerCondition } from '../createCustomerCondition';
 import { decodeNameCursor } from '../sortKeys';
 import { SELECT_SITES } from '../store/customerQueries';
 import { CustomerStore } from '../store/CustomerStore';
@@ -41,13 +42,9 @@ export class SitesService {
       const sites = await transaction.query<Site>(
         `${SELECT_SITES}
          WHERE company_id = $1 AND ($2::uuid IS NULL OR customer_id = $2) AND (name, id) > ($3, $4)
+           AND ${createCustomerCondition('customer_id', actor.role)}
          ORDER BY name, id LIMIT $5`,
-        [
-          actor.companyId,
-          query.customerId ?? actor.customerId,
-          ...sortKey,
-          query.limit + 1,
-        ],
+        [actor.companyId, query.customerId, ...sortKey, query.limit + 1],
       );
       return toPage(
         await redactSites(transaction, actor, sites),
