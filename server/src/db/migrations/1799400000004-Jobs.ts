@@ -163,7 +163,8 @@ export class Jobs1799400000004 extends ForwardMigration {
       PRIMARY KEY (job_id, user_id),
       FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
     );
-    CREATE INDEX ON job_workers (user_id, customer_id, site_id);
+    -- Includes the policy's columns, so that listing a worker's jobs or customers reads only the index.
+    CREATE INDEX ON job_workers (user_id, customer_id, site_id) INCLUDE (company_id, job_id);
     CREATE INDEX ON job_workers (user_id, date);
     ${createAdminPolicies('job_workers', `(${IS_CLEANER} AND ${IS_OWN_ROW}) OR ${MAY_READ}`)}
 
