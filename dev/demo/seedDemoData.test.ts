@@ -46,6 +46,16 @@ describe.each([
     );
   });
 
+  test('a cleaner was last seen no earlier than their last tick', async () => {
+    const rows = await server.queryAsSystem(
+      `SELECT DISTINCT u.last_seen_at >= t.done_at AS is_current FROM users u
+       JOIN task_entries t ON t.done_by = u.id JOIN jobs j ON j.id = t.job_id
+       WHERE j.status = 'in_progress' AND u.name LIKE 'Tomasz%'`,
+    );
+
+    expect(rows).toEqual([{ isCurrent: true }]);
+  });
+
   test('each kind of problem needs attention, and only two jobs are missed', async () => {
     const admin = await signIn(server, TEST_LOGINS.admin);
 

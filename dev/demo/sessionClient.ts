@@ -21,7 +21,12 @@ export async function signInWithTestPassword(
 ): Promise<LoginResult> {
   const { data } = await createSessionClient(serverUrl).post<LoginResult>(
     '/auth/login',
-    { email, password: TEST_PASSWORD, deviceId: deviceName, deviceName },
+    {
+      email,
+      password: TEST_PASSWORD,
+      deviceId: crypto.randomUUID(),
+      deviceName,
+    },
   );
   return data;
 }

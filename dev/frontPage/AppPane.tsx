@@ -12,6 +12,7 @@ import { Chip } from '../../src/components/ui/Chip';
 import { ChipGroup } from '../../src/components/ui/ChipGroup';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Menu } from '../../src/components/ui/Menu';
+import { Spinner } from '../../src/components/ui/Spinner';
 import { Text } from '../../src/components/ui/Text';
 import type { FrameName } from '../controls';
 import {
@@ -31,6 +32,7 @@ const IFRAME_STYLE = { flex: 1, border: 0, minHeight: 0 };
 interface Props {
   name: FrameName;
   title: string;
+  hint?: string;
   /** Offered as chips. A first visit signs in with the first one. */
   logins: [TestLoginKey, ...TestLoginKey[]];
   Shell: ComponentType<PropsWithChildren>;
@@ -40,6 +42,7 @@ interface Props {
 export function AppPane({
   name,
   title,
+  hint,
   logins,
   Shell,
   style,
@@ -49,6 +52,7 @@ export function AppPane({
     TEST_LOGINS[logins[0]].email,
   );
   const menuAnchorRef = useRef<View>(null);
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <Column
@@ -58,8 +62,11 @@ export function AppPane({
       style={[styles.pane, style]}
     >
       <Row>
-        <Text variant="title" headingLevel={2} style={styles.title}>
+        <Text variant="title" headingLevel={2}>
           {title}
+        </Text>
+        <Text variant="caption" numberOfLines={2} style={styles.hint}>
+          {hint}
         </Text>
         <ChipGroup
           role="radiogroup"
@@ -91,7 +98,9 @@ export function AppPane({
           title={title}
           src={frameUrl}
           style={IFRAME_STYLE}
+          onLoad={() => setLoadedUrl(frameUrl ?? null)}
         />
+        {loadedUrl !== frameUrl && <Spinner />}
       </Shell>
       {isMenuOpen && (
         <Menu
@@ -109,6 +118,6 @@ export function AppPane({
 
 const styles = StyleSheet.create({
   pane: { minHeight: 600 },
-  title: { flexGrow: 1 },
+  hint: { flex: 1 },
   logins: { flexShrink: 1 },
 });

@@ -29,6 +29,7 @@ export function FrontPage(): ReactNode {
           <AppPane
             name="desk"
             title="Web view"
+            hint="Tick a task on the phone, and watch it arrive here."
             logins={['customer', 'otherCustomer', 'admin']}
             Shell={BrowserShell}
             style={styles.desk}

@@ -87,7 +87,7 @@ test('7. Empty signature pad', async ({ company, openApp }) => {
   await tickTask(company.cleanerA, job);
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });
   await finishAnyway(page);
-  await page.getByLabel("Signer's name").fill('Maya Okafor');
+  await page.getByLabel('Signer’s name').fill('Maya Okafor');
   await pressButton(page, 'Confirm');
 
   await expect(page.getByRole('alert')).toHaveText(

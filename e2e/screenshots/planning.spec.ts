@@ -12,19 +12,19 @@ const LIGHT = { colorSchemes: ['light' as const] };
 test('Jobs', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, { path: 'jobs' });
   await expect(page.getByText(demo.runningJob.siteName).first()).toBeVisible();
-  await captureScreen(page, 'jobs');
+  await captureScreen(page, 'planning/jobs');
 
   await page.goto(
     `jobs?view=day&status=in_progress&jobId=${demo.runningJob.id}`,
   );
   await expect(page.getByText(demo.runningJob.siteName).first()).toBeVisible();
-  await captureScreen(page, 'jobs-filtered', LIGHT);
+  await captureScreen(page, 'planning/jobs-filtered', LIGHT);
 });
 
 test('Jobs of a new company', async ({ emptyCompany, openApp }) => {
   const page = await openApp(emptyCompany.admin, { path: 'jobs' });
   await expect(page.getByText('No jobs on this day')).toBeVisible();
-  await captureScreen(page, 'jobs-empty', LIGHT);
+  await captureScreen(page, 'planning/jobs-empty', LIGHT);
 });
 
 test('Job edit', async ({ demo, openApp }) => {
@@ -32,20 +32,20 @@ test('Job edit', async ({ demo, openApp }) => {
     path: `jobs/edit?sourceJobId=${demo.runningJob.id}`,
   });
   await expect(page.getByRole('switch', { name: 'Repeat' })).toBeVisible();
-  await captureScreen(page, 'job-edit', { height: 1100 });
+  await captureScreen(page, 'planning/job-edit', { height: 1100 });
 
   await page.getByRole('switch', { name: 'Repeat' }).click();
-  await captureScreen(page, 'job-edit-repeat', LIGHT);
+  await captureScreen(page, 'planning/job-edit-repeat', LIGHT);
 
   await page.goto(`jobs/edit?jobId=${demo.runningJob.id}`);
   await page.getByRole('button', { name: 'Add a task' }).click();
-  await captureScreen(page, 'job-edit-running', LIGHT);
+  await captureScreen(page, 'planning/job-edit-running', LIGHT);
 });
 
 test('Repeats', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, { path: 'repeats' });
   await expect(page.getByText('Next job').first()).toBeVisible();
-  await captureScreen(page, 'repeats');
+  await captureScreen(page, 'planning/repeats');
 });
 
 test('Hand-over', async ({ demo, openApp }) => {
@@ -53,7 +53,7 @@ test('Hand-over', async ({ demo, openApp }) => {
     path: `jobs/hand-over?workerId=${demo.cleaner.id}`,
   });
   await expect(page.getByText('Jobs that move')).toBeVisible();
-  await captureScreen(page, 'hand-over');
+  await captureScreen(page, 'planning/hand-over');
 });
 
 test('the scope of a cancellation', async ({ demo, openApp }) => {
@@ -62,7 +62,7 @@ test('the scope of a cancellation', async ({ demo, openApp }) => {
   );
   const page = await openApp(demo.admin, { path: `jobs/${body.items[0].id}` });
   await page.getByRole('button', { name: 'Cancel job' }).click();
-  await captureScreen(page, 'job-cancel', LIGHT);
+  await captureScreen(page, 'planning/job-cancel', LIGHT);
 });
 
 test('Check times', async ({ company, openApp }) => {
@@ -75,7 +75,7 @@ test('Check times', async ({ company, openApp }) => {
   });
   const page = await openApp(company.admin, { path: `jobs/${job.id}` });
   await expect(page.getByText('Check times')).toBeVisible();
-  await captureScreen(page, 'job-check-times');
+  await captureScreen(page, 'planning/job-check-times');
 });
 
 for (const path of ['jobs', 'jobs/edit', 'repeats']) {
@@ -85,7 +85,7 @@ for (const path of ['jobs', 'jobs/edit', 'repeats']) {
       locale: 'de-DE',
     });
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-    await captureScreen(page, `${path.replace('/', '-')}-german`, {
+    await captureScreen(page, `planning/${path.replace('/', '-')}-german`, {
       ...LIGHT,
       viewports: ['narrow'],
       height: 1100,

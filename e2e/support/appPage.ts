@@ -6,6 +6,7 @@ export const VIEWPORTS = {
   narrow: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
   tablet: { width: 768, height: 1024 },
+  wide: { width: 900, height: 700 },
   desktop: { width: 1360, height: 900 },
 };
 

@@ -73,7 +73,7 @@ export async function drawWithMouse(page: Page) {
 
 /** Signs on the open Signature screen, and waits for Today. */
 export async function signJob(page: Page, signerName = 'Maya Okafor') {
-  await page.getByLabel("Signer's name").fill(signerName);
+  await page.getByLabel('Signer’s name').fill(signerName);
   await drawWithMouse(page);
   await pressButton(page, 'Confirm');
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();

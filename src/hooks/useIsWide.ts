@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { SIZE } from '../theme/metrics';
+import { useScaledWidth } from './useScaledWidth';
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= SIZE.wideBreakpoint;
+  return useScaledWidth() >= SIZE.wideBreakpoint;
 }

@@ -13,6 +13,8 @@ export type StackRoute = {
     name: Name;
     path: string;
     component: ComponentType<StackScreenProps<Name>>;
+    /** The tab that the wide header marks. Defaults to the one that the screen was opened from. */
+    tab?: keyof TabParams;
   };
 }[keyof StackParams];
 

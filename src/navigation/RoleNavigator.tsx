@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { LoadBoundary } from '../components/layout/LoadBoundary';
 import { PlacementContext } from '../components/layout/PlacementContext';
+import { Spinner } from '../components/ui/Spinner';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { StackParams } from '../types/routes/params';
 import { NavigationRoot } from './NavigationRoot';
@@ -26,7 +27,7 @@ function getPaths(
 }
 
 function renderInBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <LoadBoundary>{children}</LoadBoundary>;
+  return <LoadBoundary fallback={<Spinner />}>{children}</LoadBoundary>;
 }
 
 /** A role's tabs, with its other screens pushed over them. */

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../components/layout/Row';
 import { ThemeButton } from '../components/layout/ThemeButton';
@@ -12,15 +12,17 @@ import { Logo } from '../components/ui/Logo';
 import { PillTabs } from '../components/ui/PillTabs';
 import { Text } from '../components/ui/Text';
 import { useSession } from '../data/account/useSession';
+import { useIsExtraWide } from '../hooks/useIsExtraWide';
 import { useIsWide } from '../hooks/useIsWide';
 import { useOpenTab } from '../hooks/useOpenTab';
+import { useScaledWidth } from '../hooks/useScaledWidth';
 import { LiveBadge } from '../screens/shared/LiveBadge';
 import { SIZE, SPACE } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
 import { AccountButton } from './AccountButton';
 import type { RoleDefinition } from './RoleDefinition';
 
-const MIN_WIDTH_FOR_COMPANY_NAME = 1120;
+const MIN_WIDTH_FOR_APP_NAME = 1000;
 
 interface Props {
   definition: RoleDefinition;
@@ -29,13 +31,14 @@ interface Props {
 
 /** Holds the tabs on wide screens, and stays in place over pushed screens. */
 export function WideHeader({
-  definition: { tabs, HeaderActions },
+  definition: { tabs, screens, HeaderActions },
   stackState,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const showsAppName = useScaledWidth() >= MIN_WIDTH_FOR_APP_NAME;
+  const isExtraWide = useIsExtraWide();
   const { company } = useSession();
   const openTab = useOpenTab();
   if (!useIsWide()) {
@@ -43,7 +46,10 @@ export function WideHeader({
   }
 
   const [tabsRoute] = stackState.routes;
-  const activeName = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute);
+  const topName = stackState.routes[stackState.index]?.name;
+  const activeName =
+    screens.find(screen => screen.name === topName)?.tab ??
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute));
   const activeTab = tabs.find(tab => tab.name === activeName) ?? tabs[0];
   return (
     <View
@@ -53,9 +59,9 @@ export function WideHeader({
         { borderColor: colors.hairline, paddingTop: insets.top },
       ]}
     >
-      <Row gap="md" style={styles.content}>
-        <Logo />
-        {width >= MIN_WIDTH_FOR_COMPANY_NAME && (
+      <Row gap={isExtraWide ? 'md' : 'sm'} style={styles.content}>
+        <Logo hideName={!showsAppName} />
+        {isExtraWide && (
           <Text variant="caption" numberOfLines={1} style={styles.company}>
             {t('header.forCompany', { name: company.name })}
           </Text>
@@ -63,12 +69,12 @@ export function WideHeader({
         <View
           role="navigation"
           aria-label={t('header.navigation')}
-          style={styles.tabs}
+          style={[styles.tabs, showsAppName && styles.spacedTabs]}
         >
           <PillTabs
             options={tabs.map(({ name, icon }) => ({
               value: name,
-              icon,
+              icon: isExtraWide ? icon : undefined,
               label: t(`tabs.${name}`),
             }))}
             value={activeTab?.name}
@@ -93,6 +99,8 @@ const styles = StyleSheet.create({
     minHeight: 71,
     paddingHorizontal: SIZE.wideGutter,
   },
-  company: { maxWidth: 180 },
-  tabs: { flex: 1, marginLeft: SPACE.xxl },
+  // Shrinks before the tabs do.
+  company: { flexShrink: 100, maxWidth: 180 },
+  tabs: { flexGrow: 1, flexShrink: 1 },
+  spacedTabs: { marginLeft: SPACE.xxl },
 });

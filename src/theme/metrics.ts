@@ -10,6 +10,15 @@ export const SIZE = {
   tabBar: 80,
   wideGutter: 40,
   narrowContent: 720,
+  largeTextBreakpoint: 290,
   wideBreakpoint: 900,
+  extraWideBreakpoint: 1200,
   maxContent: 1360,
 };
+
+/** Keeps seven days at the touch size. On a 320 point screen, the row extends into the gutters. */
+export const WEEK_ROW_STYLE = {
+  alignSelf: 'center',
+  width: '100%',
+  minWidth: 7 * SIZE.touch,
+} as const;

@@ -26,6 +26,12 @@ const SELECT_DUE_JOBS = `
     )
   END ORDER BY date DESC`;
 
+const UPDATE_LAST_SEEN = `
+  UPDATE users SET last_seen_at = greatest(last_seen_at, (
+    SELECT max(j.last_entry_at) FROM jobs j JOIN job_workers w ON w.job_id = j.id
+    WHERE w.user_id = users.id AND j.last_entry_at <= $2
+  )) WHERE company_id = $1 AND role = 'cleaner'`;
+
 export async function workDueJobs(
   context: SeedContext,
   { withIncidents }: { withIncidents: boolean },
@@ -82,4 +88,5 @@ export async function workDueJobs(
     context,
     playedJobs.filter(({ recorder }) => recorder.events.length > 0),
   );
+  await transaction.query(UPDATE_LAST_SEEN, [companyId, new Date(now)]);
 }

@@ -57,9 +57,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '30%',
+    minWidth: '25%',
     minHeight: SIZE.touch,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
 });

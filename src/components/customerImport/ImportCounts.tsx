@@ -1,9 +1,8 @@
 import type { ImportResult } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useFormat } from '../../i18n/useFormat';
-import { Grid } from '../layout/Grid';
+import { TileGrid } from '../layout/TileGrid';
 import { StatTile } from '../ui/StatTile';
 
 export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
@@ -17,7 +16,7 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
   ] as const;
 
   return (
-    <Grid columnCount={useIsWide() ? 4 : 2}>
+    <TileGrid>
       {tiles.map(({ name, count, color }) => (
         <StatTile
           key={name}
@@ -26,6 +25,6 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
           color={count > 0 ? color : 'inkMuted'}
         />
       ))}
-    </Grid>
+    </TileGrid>
   );
 }

@@ -2,7 +2,7 @@ import type { CustomerActivity } from '@spruceline/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { Row } from '../layout/Row';
+import { TileGrid } from '../layout/TileGrid';
 import { StatTile } from '../ui/StatTile';
 
 interface Props {
@@ -27,7 +27,7 @@ export const CustomerTiles = memo(function CustomerTiles({
   const uninvoicedCount = activity?.uninvoicedJobCount;
 
   return (
-    <Row>
+    <TileGrid>
       <MemoizedTile compact label={t('card.sites')} value={siteCount} />
       <MemoizedTile
         compact
@@ -44,6 +44,6 @@ export const CustomerTiles = memo(function CustomerTiles({
             : emptyValue
         }
       />
-    </Row>
+    </TileGrid>
   );
 });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { compact, uniq } from 'es-toolkit';
 import type { Formatter } from '../../i18n/createFormatter';
+import { formatIrregularityTitle } from '../../i18n/formatIrregularityTitle';
 import { joinParts } from '../../i18n/joinParts';
 import type { ColorName } from '../../theme/colors';
 import type { ActivityEvent, AreaRow } from '../../types/FeedRow';
@@ -58,10 +59,7 @@ export function describeEvent(
     case 'irregularity_created': {
       const { category, severity, description } = event.irregularity;
       return {
-        title: joinParts(
-          t(`common:category.${category}`),
-          t(`common:severity.${severity}`).toLowerCase(),
-        ),
+        title: formatIrregularityTitle(event.irregularity, t),
         caption: description,
         color: SEVERITY_COLORS[severity],
         icon: CATEGORY_ICONS[category],

@@ -10,12 +10,14 @@ import type { Device } from '../../device/Device';
 import { DeviceContext } from '../../device/DeviceContext';
 import { EmptyState } from '../ui/EmptyState';
 
+type Props = PropsWithChildren<{ fallback?: ReactNode }>;
+
 interface State {
   hasFailed: boolean;
 }
 
 /** Waits for lazily loaded code and strings, and offers Retry if loading or rendering throws. */
-export class LoadBoundary extends Component<PropsWithChildren, State> {
+export class LoadBoundary extends Component<Props, State> {
   static override contextType = DeviceContext;
   override state: State = { hasFailed: false };
 
@@ -25,7 +27,7 @@ export class LoadBoundary extends Component<PropsWithChildren, State> {
 
   override render(): ReactNode {
     return (
-      <Suspense>
+      <Suspense fallback={this.props.fallback}>
         {this.state.hasFailed ? this.renderFailure() : this.props.children}
       </Suspense>
     );

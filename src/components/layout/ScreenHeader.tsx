@@ -52,7 +52,7 @@ export function ScreenHeader({
           <Text
             variant={isTab ? 'body' : 'caption'}
             color="inkMuted"
-            numberOfLines={2}
+            numberOfLines={isTab ? 3 : 2}
           >
             {subtitle}
           </Text>

@@ -2,6 +2,7 @@ import { type JobSummary, needsTimeCheck } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
@@ -19,6 +20,7 @@ export function MinutesJobRow({ job, onPress }: Props): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const { formatDay, formatNames, formatNumber, formatTimeOn } = useFormat();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const times = [job.startedAt, job.finishedAt].map(
     instant => instant && formatTimeOn(instant, job.date),
   );
@@ -47,7 +49,12 @@ export function MinutesJobRow({ job, onPress }: Props): ReactNode {
               </Text>
             </View>
           )}
-          <View style={[styles.amount, isWide && styles.wideAmount]}>
+          <View
+            style={[
+              !hasLargeText && styles.amount,
+              isWide && styles.wideAmount,
+            ]}
+          >
             <Text variant="label">
               {t('common:time.minutes', {
                 minutes: formatNumber(job.minutes ?? 0),

@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsExtraWide } from '../../hooks/useIsExtraWide';
 import { Row } from '../layout/Row';
 import { ShowMore } from '../office/ShowMore';
 import { SectionCard } from '../ui/SectionCard';
@@ -24,15 +24,15 @@ interface Props {
 
 export function MinutesTable({ title, totals, onOpen }: Props): ReactNode {
   const { t } = useTranslation('reports');
-  const isWide = useIsWide();
+  const hasColumns = useIsExtraWide();
   const rows = orderBy(totals, ['minutes'], ['desc']);
-  const columns: TableColumn[] = isWide ? ['jobCount', 'minutes'] : [];
-  if (isWide && rows[0]?.workerMinutes !== undefined) {
+  const columns: TableColumn[] = hasColumns ? ['jobCount', 'minutes'] : [];
+  if (hasColumns && rows[0]?.workerMinutes !== undefined) {
     columns.push('workerMinutes');
   }
   return (
     <SectionCard title={title}>
-      {isWide && (
+      {hasColumns && (
         <Row aria-hidden gap="md" style={styles.header}>
           <Text variant="caption" style={styles.name}>
             {t('table.name')}

@@ -1,6 +1,7 @@
 import type { Irregularity } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatIrregularityTitle } from '../../i18n/formatIrregularityTitle';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { BarRow } from '../ui/BarRow';
@@ -21,16 +22,13 @@ export function IrregularityRow({
   showsDescription,
   ...rowProps
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common']);
   const { formatTimeAgo } = useFormat();
   const { category, severity, resolved } = irregularity;
   return (
     <BarRow
       {...rowProps}
-      title={joinParts(
-        t(`category.${category}`),
-        t(`severity.${severity}`).toLowerCase(),
-      )}
+      title={formatIrregularityTitle(irregularity, t)}
       caption={joinParts(
         irregularity.siteName,
         formatTimeAgo(irregularity.at, now),

@@ -17,7 +17,9 @@ export function LinkRow({ icon, title, caption, onPress }: Props): ReactNode {
     <RowFrame onPress={onPress} style={styles.row}>
       <Avatar icon={icon} size={36} />
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="caption">{caption}</Text>
       </View>
       {onPress && <Icon name="chevron-right" size={14} color="inkMuted" />}

@@ -6,6 +6,7 @@ import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { TileGrid } from '../layout/TileGrid';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -63,7 +64,7 @@ export function RepeatCard({
           <SyncBadge state={syncState} />
         </Row>
       )}
-      <Row>
+      <TileGrid>
         <StatTile
           compact
           label={t('repeat.next')}
@@ -75,7 +76,7 @@ export function RepeatCard({
           label={t('form.endDate')}
           value={endDate ? formatDay(endDate) : t('form.noEnd')}
         />
-      </Row>
+      </TileGrid>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { RADIUS, SPACE, WEEK_ROW_STYLE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -74,7 +74,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', borderRadius: RADIUS.row },
+  strip: { ...WEEK_ROW_STYLE, flexDirection: 'row', borderRadius: RADIUS.row },
   day: {
     flex: 1,
     alignItems: 'center',

@@ -1,10 +1,9 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { RADIUS, SIZE } from '../../theme/metrics';
+import { RADIUS, SIZE, WEEK_ROW_STYLE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
-import { Row } from '../layout/Row';
 import { Field, type FieldProps } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -24,7 +23,7 @@ export function WeekdayPicker({
   const colors = useColors();
   return (
     <Field {...fieldProps}>
-      <Row gap="xs" role="group" aria-label={fieldProps.label}>
+      <View role="group" aria-label={fieldProps.label} style={styles.week}>
         {WEEKDAYS.map(weekday => {
           const isSelected = value.includes(weekday);
           return (
@@ -34,35 +33,40 @@ export function WeekdayPicker({
               aria-label={formatWeekday(weekday, 'weekday')}
               aria-checked={isSelected}
               onPress={() => onChange(xor(value, [weekday]))}
-              style={[
-                styles.day,
-                isSelected
-                  ? {
-                      backgroundColor: colors.action,
-                      borderColor: colors.action,
-                    }
-                  : { borderColor: colors.hairline },
-              ]}
+              style={styles.target}
             >
-              <Text
-                color={isSelected ? 'onAction' : 'ink'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_WEEK_FONT_SCALE}
-                style={styles.label}
+              <View
+                style={[
+                  styles.day,
+                  isSelected
+                    ? {
+                        backgroundColor: colors.action,
+                        borderColor: colors.action,
+                      }
+                    : { borderColor: colors.hairline },
+                ]}
               >
-                {formatWeekday(weekday)}
-              </Text>
+                <Text
+                  color={isSelected ? 'onAction' : 'ink'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_WEEK_FONT_SCALE}
+                  style={styles.label}
+                >
+                  {formatWeekday(weekday)}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
-      </Row>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  week: { ...WEEK_ROW_STYLE, flexDirection: 'row' },
+  target: { flex: 1, padding: 2, borderRadius: RADIUS.pill },
   day: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.band,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
-import { Row } from '../layout/Row';
+import { TileGrid } from '../layout/TileGrid';
 import { StatTile } from '../ui/StatTile';
 import { JobProgress } from './JobProgress';
 import { ReportCard } from './ReportCard';
@@ -34,7 +34,7 @@ export function LatestVisitCard({ job, onOpenJob }: Props): ReactNode {
             : t('job.allDone')
         }
       />
-      <Row>
+      <TileGrid>
         <StatTile
           compact
           label={t('job.duration')}
@@ -45,7 +45,7 @@ export function LatestVisitCard({ job, onOpenJob }: Props): ReactNode {
           label={t('job.signature')}
           value={t(job.signatureId ? 'job.hasSignature' : 'job.noSignature')}
         />
-      </Row>
+      </TileGrid>
     </ReportCard>
   );
 }

@@ -2,6 +2,7 @@ import type { Job } from '@spruceline/contract';
 import { groupBy } from 'es-toolkit';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
@@ -24,6 +25,7 @@ export const RunningJobCard = memo(function RunningJobCard({
 }: Props): ReactNode {
   const { t } = useTranslation('portal');
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const [showsPendingTasks, setShowsPendingTasks] = useState(false);
   const areas = Object.entries(groupBy(job.tasks, task => task.areaId));
@@ -66,7 +68,7 @@ export const RunningJobCard = memo(function RunningJobCard({
           <AreaTile
             key={areaId}
             tasks={tasks}
-            isSingleLine={columnCount === 1}
+            isSingleLine={columnCount === 1 && !hasLargeText}
             showsPendingTasks={showsPendingTasks}
           />
         ))}

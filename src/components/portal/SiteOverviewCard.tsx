@@ -1,8 +1,9 @@
 import type { SiteOverview } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import { SPACE } from '../../theme/metrics';
 import { Column } from '../layout/Column';
 import { Grid } from '../layout/Grid';
 import { Avatar } from '../ui/Avatar';
@@ -87,14 +88,16 @@ export function SiteOverviewCard({
                 size={14}
                 color={lastCleanedAt ? 'accent' : 'inkMuted'}
               />
-              <Text variant="label" numberOfLines={2} style={styles.areaName}>
-                {name}
-              </Text>
-              <Text variant="caption" align="right" style={styles.time}>
-                {lastCleanedAt
-                  ? format.formatDateTime(lastCleanedAt)
-                  : t('sites.neverCleaned')}
-              </Text>
+              <View style={styles.area}>
+                <Text variant="label" numberOfLines={2}>
+                  {name}
+                </Text>
+                <Text variant="caption">
+                  {lastCleanedAt
+                    ? format.formatDateTime(lastCleanedAt)
+                    : t('sites.neverCleaned')}
+                </Text>
+              </View>
             </RowFrame>
           ))}
         </Grid>
@@ -105,6 +108,12 @@ export function SiteOverviewCard({
 }
 
 const styles = StyleSheet.create({
-  areaName: { flex: 1 },
-  time: { maxWidth: '38%' },
+  area: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
 });

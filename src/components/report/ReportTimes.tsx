@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useFormat } from '../../i18n/useFormat';
-import { Row } from '../layout/Row';
+import { TileGrid } from '../layout/TileGrid';
 import { StatTile } from '../ui/StatTile';
 
 export function ReportTimes({ job }: { job: JobSummary }): ReactNode {
@@ -15,7 +15,7 @@ export function ReportTimes({ job }: { job: JobSummary }): ReactNode {
   }
   const endedAt = job.finishedAt ?? job.lastEntryAt ?? job.startedAt;
   return (
-    <Row>
+    <TileGrid>
       <StatTile
         compact={isCompact}
         label={t('summary.started')}
@@ -33,6 +33,6 @@ export function ReportTimes({ job }: { job: JobSummary }): ReactNode {
           value={formatDuration(job.minutes)}
         />
       )}
-    </Row>
+    </TileGrid>
   );
 }

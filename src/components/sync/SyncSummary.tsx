@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/metrics';
 import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
+import { TileGrid } from '../layout/TileGrid';
 import { Notice } from '../ui/Notice';
 import { StatTile } from '../ui/StatTile';
 
@@ -23,7 +23,7 @@ export function SyncSummary({
   const { t } = useTranslation('sync');
   return (
     <Column gap="sm" style={styles.summary}>
-      <Row gap="sm" align="stretch">
+      <TileGrid>
         <StatTile
           label={t('waiting')}
           value={waitingCount}
@@ -34,7 +34,7 @@ export function SyncSummary({
           value={failedCount}
           color={failedCount > 0 ? 'danger' : 'ink'}
         />
-      </Row>
+      </TileGrid>
       {!isConnected && (
         <Notice
           icon="shield-halved"

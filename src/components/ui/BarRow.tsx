@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ColorName } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
@@ -35,6 +36,14 @@ export function BarRow({
 }: Props): ReactNode {
   const colors = useColors();
   const hasChevron = !icon && frameProps.onPress && !frameProps.actions;
+  const hasLargeText = useHasLargeText();
+  const trailingContent =
+    typeof trailing === 'string' ? (
+      <Text variant="caption">{trailing}</Text>
+    ) : (
+      trailing
+    );
+
   return (
     <RowFrame {...frameProps}>
       <View style={[styles.bar, { backgroundColor: colors[color] }]} />
@@ -47,13 +56,12 @@ export function BarRow({
             {caption}
           </Text>
         ) : null}
+        {hasLargeText && (
+          <View style={styles.trailingLine}>{trailingContent}</View>
+        )}
         {children}
       </View>
-      {typeof trailing === 'string' ? (
-        <Text variant="caption">{trailing}</Text>
-      ) : (
-        trailing
-      )}
+      {!hasLargeText && trailingContent}
       {icon && <Icon name={icon} size={14} color={iconColor} />}
       {hasChevron && <Icon name="chevron-right" size={14} color="inkMuted" />}
     </RowFrame>
@@ -68,4 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: SPACE.xs,
   },
   text: { flex: 1 },
+  trailingLine: { flexDirection: 'row' },
 });

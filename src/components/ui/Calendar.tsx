@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getMonthRange } from '../../i18n/getMonthRange';
 import { useFormat } from '../../i18n/useFormat';
-import { SIZE, SPACE } from '../../theme/metrics';
+import { SIZE, SPACE, WEEK_ROW_STYLE } from '../../theme/metrics';
 import type { DateRange } from '../../types/DateRange';
 import { CalendarDay } from './CalendarDay';
 import { IconButton } from './IconButton';
@@ -40,7 +40,7 @@ export function Calendar({
     setMonth(getMonthRange(month.from, monthCount));
 
   return (
-    <ScrollView alwaysBounceVertical={false}>
+    <ScrollView alwaysBounceVertical={false} style={WEEK_ROW_STYLE}>
       <View style={styles.row}>
         <IconButton
           variant="plain"

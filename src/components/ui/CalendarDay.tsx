@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     height: SIZE.touch,
-    marginHorizontal: 1,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     outlineOffset: -2,

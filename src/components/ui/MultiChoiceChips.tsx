@@ -5,7 +5,7 @@ import { ChipGroup } from './ChipGroup';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Value> extends FieldProps {
-  options: readonly ChipOption<Value>[];
+  options: readonly Omit<ChipOption<Value>, 'icon'>[];
   value: readonly Value[];
   onChange: (value: Value[]) => void;
 }
@@ -24,7 +24,7 @@ export function MultiChoiceChips<Value>({
             key={String(option.value)}
             role="checkbox"
             label={option.label}
-            icon={option.icon}
+            icon={value.includes(option.value) ? 'check' : 'plus'}
             selected={value.includes(option.value)}
             onPress={() => onChange(xor(value, [option.value]))}
           />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Button } from './Button';
@@ -30,6 +31,7 @@ export function Notice({
   action,
 }: Props): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const isError = variant === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
@@ -37,7 +39,7 @@ export function Notice({
       <View
         accessible
         role={isError ? 'alert' : undefined}
-        style={styles.content}
+        style={[styles.content, hasLargeText && styles.fullLine]}
       >
         <Icon name={icon} color={VARIANTS[variant].color} />
         <View style={styles.text}>
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: 14,
   },
+  fullLine: { flexBasis: '100%' },
   text: { flex: 1 },
 });

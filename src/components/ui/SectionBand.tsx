@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS, SIZE, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
@@ -30,7 +31,12 @@ export function SectionBand({
   onToggle,
 }: SectionBandProps): ReactNode {
   const colors = useColors();
-  const contentStyle = [styles.content, Boolean(action) && styles.beforeAction];
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [
+    styles.content,
+    hasLargeText && styles.largeContent,
+    Boolean(action) && styles.beforeAction,
+  ];
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
@@ -73,7 +79,7 @@ export function SectionBand({
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center' },
+  band: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -86,6 +92,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     outlineOffset: -3,
   },
+  // Pushes a long action onto a line of its own.
+  largeContent: { minWidth: '65%' },
   beforeAction: { paddingRight: SPACE.xs },
   title: { flex: 1 },
   caption: { maxWidth: '45%' },

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { TYPE_SCALE } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** What two tiles side by side need to keep a full-size value on one line. */
+const WINDOW_WIDTH_PER_CHARACTER = 26;
 
 interface Props {
   label: string;
@@ -15,7 +21,7 @@ interface Props {
   onPress?: () => void;
 }
 
-/** Tiles share the width of their Row equally. */
+/** A child of TileGrid. */
 export function StatTile({
   label,
   value,
@@ -23,7 +29,13 @@ export function StatTile({
   compact,
   onPress,
 }: Props): ReactNode {
-  const style = [styles.tile, { backgroundColor: useColors().surface }];
+  const style = [
+    styles.tile,
+    useHasLargeText() ? styles.line : styles.cell,
+    { backgroundColor: useColors().surface },
+  ];
+  const isLong =
+    String(value).length * WINDOW_WIDTH_PER_CHARACTER > useScaledWidth();
   const content = (
     <>
       <Text variant="caption">{label}</Text>
@@ -31,6 +43,7 @@ export function StatTile({
         variant={compact ? 'label' : 'heading'}
         weight={compact ? 'medium' : 'semibold'}
         color={color}
+        style={isLong && !compact && styles.longValue}
       >
         {value}
       </Text>
@@ -53,12 +66,18 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
-    alignSelf: 'stretch',
     justifyContent: 'space-between',
     paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
     paddingVertical: 10,
     borderRadius: RADIUS.tile,
+  },
+  longValue: { fontSize: TYPE_SCALE.title.fontSize },
+  cell: { flex: 1, alignSelf: 'stretch', paddingRight: SPACE.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    paddingRight: SPACE.md,
   },
 });

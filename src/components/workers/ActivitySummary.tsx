@@ -6,12 +6,11 @@ import {
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsWide } from '../../hooks/useIsWide';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import type { DateRange } from '../../types/DateRange';
 import { Column } from '../layout/Column';
-import { Grid } from '../layout/Grid';
+import { TileGrid } from '../layout/TileGrid';
 import { BarChart } from '../ui/BarChart';
 import { StatTile } from '../ui/StatTile';
 
@@ -26,7 +25,6 @@ export function ActivitySummary({
 }: Props): ReactNode {
   const { t } = useTranslation('workers');
   const { formatDate, formatDuration, formatNumber } = useFormat();
-  const isWide = useIsWide();
   const bars = range(countDaysBetween(from, to) + 1).map(dayIndex => {
     const date = addDays(from, dayIndex);
     const minutes = activity.days.find(day => day.date === date)?.minutes ?? 0;
@@ -41,7 +39,7 @@ export function ActivitySummary({
   });
   return (
     <Column>
-      <Grid columnCount={isWide ? 4 : 2}>
+      <TileGrid>
         <StatTile
           label={t('activity.time')}
           value={formatDuration(activity.minutes)}
@@ -59,7 +57,7 @@ export function ActivitySummary({
           label={t('activity.irregularities')}
           value={formatNumber(activity.irregularityCount)}
         />
-      </Grid>
+      </TileGrid>
       {activity.jobCount > 0 && (
         <BarChart
           label={t('activity.chart')}

@@ -35,7 +35,9 @@ export function LoginEventRow({ event }: { event: LoginEvent }): ReactNode {
     <RowFrame testID="login-event">
       <Avatar name={event.userName} />
       <View style={styles.cell}>
-        <Text variant="label">{event.userName}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {event.userName}
+        </Text>
         <Text variant="caption">
           {joinParts(
             t(`common:role.${event.role}`),

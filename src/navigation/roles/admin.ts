@@ -7,6 +7,7 @@ import { IrregularityScreen } from '../../screens/irregularities/IrregularityScr
 import { MinutesJobsScreen } from '../../screens/minutes/MinutesJobsScreen';
 import { MinutesScreen } from '../../screens/minutes/MinutesScreen';
 import { MoreScreen } from '../../screens/more/MoreScreen';
+import { assignTab } from '../assignTab';
 import type { RoleDefinition } from '../RoleDefinition';
 import { ACCOUNT_ROUTES } from '../routes/account';
 import { ADMIN_REPORT_ROUTES } from '../routes/adminReport';
@@ -40,13 +41,16 @@ export const ADMIN_ROLE: RoleDefinition = {
       path: 'irregularities/:irregularityId',
       component: IrregularityScreen,
     },
-    { name: 'MinutesJobs', path: 'reports/jobs', component: MinutesJobsScreen },
-    ...RECORD_ROUTES,
-    ...PLANNING_ROUTES,
-    ...ADMIN_REPORT_ROUTES,
-    ...WORKER_ROUTES,
-    ...SYNC_ROUTES,
-    ...ACCOUNT_ROUTES,
+    ...assignTab('Reports', [
+      {
+        name: 'MinutesJobs',
+        path: 'reports/jobs',
+        component: MinutesJobsScreen,
+      },
+    ]),
+    ...assignTab('Customers', RECORD_ROUTES),
+    ...assignTab('Jobs', [...PLANNING_ROUTES, ...ADMIN_REPORT_ROUTES]),
+    ...assignTab('More', [...WORKER_ROUTES, ...SYNC_ROUTES, ...ACCOUNT_ROUTES]),
   ],
   HeaderActions: AdminHeaderActions,
   Companion: AdminCompanion,

@@ -1,5 +1,6 @@
 import { FeedScreen } from '../../screens/portal/FeedScreen';
 import { LiveScreen } from '../../screens/portal/LiveScreen';
+import { assignTab } from '../assignTab';
 import { lazyScreen } from '../lazyScreen';
 import type { RoleDefinition } from '../RoleDefinition';
 import { ACCOUNT_ROUTES } from '../routes/account';
@@ -48,7 +49,7 @@ export const CUSTOMER_ROLE: RoleDefinition = {
   ],
   screens: [
     { name: 'Feed', path: 'feed', component: FeedScreen },
-    ...REPORT_ROUTES,
+    ...assignTab('PortalJobs', REPORT_ROUTES),
     ...ACCOUNT_ROUTES,
   ],
 };

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonHeader } from '../../components/account/PersonHeader';
 import { PositionPrivacyCard } from '../../components/account/PositionPrivacyCard';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
+import { ProfileHeader } from '../../components/ui/ProfileHeader';
 import { useProfile } from '../../data/account/useProfile';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinParts } from '../../i18n/joinParts';
@@ -22,7 +22,7 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen title={t('title')}>
       <Column gap={isWide ? 'xl' : 'md'}>
-        <PersonHeader
+        <ProfileHeader
           name={user.name}
           caption={joinParts(t(`common:role.${user.role}`), user.email)}
           action={

@@ -6,6 +6,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useSignOut } from '../../data/account/useAccountRequests';
 import { useUnsentCounts } from '../../data/core/useUnsentWork';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useNeedsPassword } from './useNeedsPassword';
 
 interface Props {
   /** Also ends the sessions on the user's other devices. */
@@ -20,6 +21,7 @@ export function SignOutButton({
   const { t } = useTranslation(['account', 'common']);
   const getErrorMessage = useErrorMessage();
   const { unsentCount } = useUnsentCounts();
+  const needsPassword = useNeedsPassword();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -52,6 +54,9 @@ export function SignOutButton({
             icon="cloud-arrow-up"
             message={t('signOut.unsent', { count: unsentCount })}
           />
+        )}
+        {needsPassword && (
+          <Notice variant="warning" icon="key" message={t('password.needed')} />
         )}
         {signOut.isError && (
           <Notice variant="error" message={getErrorMessage(signOut.error)} />

@@ -3,9 +3,8 @@ import type { CustomerSummary } from '@spruceline/contract';
 import { addDays, LIMITS } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Grid } from '../../components/layout/Grid';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { StatTile } from '../../components/ui/StatTile';
-import { useIsWide } from '../../hooks/useIsWide';
 import { getMonthRange } from '../../i18n/getMonthRange';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -24,7 +23,7 @@ export function CustomerFigures({ summary, customerId }: Props): ReactNode {
   const month = summary?.month;
 
   return (
-    <Grid columnCount={useIsWide() ? 4 : 2}>
+    <TileGrid>
       <StatTile
         label={t('record.thisMonth')}
         value={month ? formatDuration(month.minutes) : UNKNOWN}
@@ -61,6 +60,6 @@ export function CustomerFigures({ summary, customerId }: Props): ReactNode {
           })
         }
       />
-    </Grid>
+    </TileGrid>
   );
 }

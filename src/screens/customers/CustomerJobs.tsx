@@ -68,8 +68,9 @@ export function CustomerJobs({ customer }: { customer: Customer }): ReactNode {
         renderItem={({ item: job }) => (
           <BarRow
             {...STATUS_STYLES[getDisplayStatus(job)]}
-            title={joinParts(formatPlannedStart(job), job.siteName)}
+            title={job.siteName}
             caption={joinParts(
+              formatPlannedStart(job),
               t(`common:jobStatus.${getDisplayStatus(job)}`),
               formatNames(job.workers.map(worker => worker.name)),
               job.minutes !== null && formatDuration(job.minutes),

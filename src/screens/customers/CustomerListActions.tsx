@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../components/ui/Chip';
-import { ChipGroup } from '../../components/ui/ChipGroup';
+import { View } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Menu, type MenuOption } from '../../components/ui/Menu';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { CustomerExportDialog } from './CustomerExportDialog';
 
-const MIN_WIDTH_FOR_CHIP = 370;
+const MIN_WIDTH_FOR_BUTTON = 370;
 
 export function CustomerListActions(): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const { width } = useWindowDimensions();
+  const width = useScaledWidth();
   const menuAnchorRef = useRef<View>(null);
   const [overlay, setOverlay] = useState<'menu' | 'export'>();
   const closeOverlay = (): void => setOverlay(undefined);
@@ -30,21 +30,21 @@ export function CustomerListActions(): ReactNode {
     { value: 'export', icon: 'file-export', label: t('list.export') },
     { value: 'templates', icon: 'list-check', label: t('template.title') },
   ];
-  const phoneChipCount = width < MIN_WIDTH_FOR_CHIP ? 0 : 1;
-  const chipCount = isWide ? options.length : phoneChipCount;
+  const phoneButtonCount = width < MIN_WIDTH_FOR_BUTTON ? 0 : 1;
+  const buttonCount = isWide ? options.length : phoneButtonCount;
 
   return (
     <>
-      <ChipGroup>
-        {options.slice(0, chipCount).map(({ value, icon, label }) => (
-          <Chip
-            key={value}
-            icon={icon}
-            label={label}
-            onPress={handlers[value]}
-          />
-        ))}
-      </ChipGroup>
+      {options.slice(0, buttonCount).map(({ value, icon, label }) => (
+        <Button
+          key={value}
+          compact
+          variant="outline"
+          icon={icon}
+          label={label}
+          onPress={handlers[value]}
+        />
+      ))}
       {!isWide && (
         <View ref={menuAnchorRef} collapsable={false}>
           <IconButton
@@ -58,7 +58,7 @@ export function CustomerListActions(): ReactNode {
         <Menu
           title={t('list.title')}
           anchorRef={menuAnchorRef}
-          options={options.slice(chipCount)}
+          options={options.slice(buttonCount)}
           onSelect={value => handlers[value]()}
           onClose={closeOverlay}
         />

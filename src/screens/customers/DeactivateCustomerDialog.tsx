@@ -29,6 +29,7 @@ export function DeactivateCustomerDialog({
   return (
     <ConfirmDialog
       {...dialogProps}
+      destructive
       confirmLabel={t('status.deactivate')}
       onConfirm={() => {
         dialogProps.onClose();

@@ -7,6 +7,7 @@ import {
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { bindField } from '../../components/form/bindField';
 import { useValidator } from '../../components/form/useValidator';
 import { Screen } from '../../components/layout/Screen';
@@ -17,6 +18,7 @@ import { useToast } from '../../components/ui/useToast';
 import { useAllJobs } from '../../data/planning/useAllJobs';
 import { useHandOver } from '../../data/planning/useHandOver';
 import { useWorkers } from '../../data/workers/useUsers';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useFormat } from '../../i18n/useFormat';
 import type { StackScreenProps } from '../../types/routes/params';
@@ -27,6 +29,7 @@ export function HandOverScreen({
   route: { params },
 }: StackScreenProps<'HandOver'>): ReactNode {
   const { t } = useTranslation('planning');
+  const isWide = useIsWide();
   const { today } = useFormat();
   const { workers } = useWorkers();
   const handOverJobs = useHandOver();
@@ -82,6 +85,7 @@ export function HandOverScreen({
           label={t('handOver.title')}
           loading={form.isSubmitting}
           onPress={form.submitForm}
+          style={isWide && styles.wideButton}
         />
       }
     >
@@ -118,3 +122,5 @@ export function HandOverScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-end' } });

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/layout/Column';
 import { FreezeOnBlur } from '../../components/layout/FreezeOnBlur';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { List } from '../../components/ui/List';
@@ -42,19 +42,18 @@ export function HistoryScreen(): ReactNode {
     <Column style={styles.totals}>
       {error && <Notice variant="warning" message={t('history.incomplete')} />}
       {!hasMore && (
-        <Row align="stretch">
-          <Row align="stretch" style={styles.time}>
-            <StatTile
-              label={t('history.timeWorked')}
-              value={formatDuration(sumBy(jobs, job => job.minutes ?? 0))}
-              color="accent"
-            />
-          </Row>
+        <TileGrid>
+          <StatTile
+            label={t('history.timeWorked')}
+            value={formatDuration(sumBy(jobs, job => job.minutes ?? 0))}
+            color="accent"
+          />
+
           <StatTile
             label={t('history.jobs')}
             value={formatNumber(jobs.length)}
           />
-        </Row>
+        </TileGrid>
       )}
     </Column>
   );
@@ -107,6 +106,5 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  time: { width: '60%' },
   totals: { marginBottom: SPACE.md },
 });

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Dashboard } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Grid } from '../../components/layout/Grid';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { StatTile } from '../../components/ui/StatTile';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 
 /** Below this width in scaled points, three labels do not fit side by side. */
 const MIN_WIDTH_FOR_ROW = 360;
@@ -16,12 +16,11 @@ export function DayCounts({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isWide = useIsWide();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useScaledWidth();
   const { date, openIrregularityCount } = dashboard;
   // In this layout, the band of "Needs attention" shows the irregularity count.
   const hasThreeTiles =
-    !isWide && dashboard.setup.hasJob && width / fontScale >= MIN_WIDTH_FOR_ROW;
-  const narrowColumnCount = hasThreeTiles ? 3 : 2;
+    !isWide && dashboard.setup.hasJob && width >= MIN_WIDTH_FOR_ROW;
   const jobTiles = [
     { status: 'scheduled', count: dashboard.pendingCount, color: 'ink' },
     { status: 'in_progress', count: dashboard.inProgressCount, color: 'info' },
@@ -29,10 +28,7 @@ export function DayCounts({ dashboard }: { dashboard: Dashboard }): ReactNode {
   ] as const;
 
   return (
-    <Grid
-      columnCount={isWide ? 4 : narrowColumnCount}
-      gap={isWide ? 'md' : 'sm'}
-    >
+    <TileGrid gap={isWide ? 'md' : 'sm'}>
       {jobTiles.map(({ status, count, color }) => (
         <StatTile
           key={status}
@@ -50,6 +46,6 @@ export function DayCounts({ dashboard }: { dashboard: Dashboard }): ReactNode {
           onPress={() => navigation.navigate('Irregularities')}
         />
       )}
-    </Grid>
+    </TileGrid>
   );
 }

@@ -10,6 +10,7 @@ import { useDashboard } from '../../data/office/useDashboard';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useFormat } from '../../i18n/useFormat';
+import { PasswordNotice } from '../account/PasswordNotice';
 import { LinkSection } from '../more/LinkSection';
 import type { LinkName } from '../more/useAdminLinks';
 import { LiveBadge } from '../shared/LiveBadge';
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
     >
       <Column gap={isWide ? 'xl' : 'md'}>
         <SubscriptionNotice />
+        <PasswordNotice />
         {dashboard ? (
           <>
             <DayCounts dashboard={dashboard} />

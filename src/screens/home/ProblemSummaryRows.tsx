@@ -37,7 +37,7 @@ export function ProblemSummaryRows({
         })}
         caption={joinParts(...kinds.map(kind => t(`attention.kind.${kind}`)))}
         color="caution"
-        numberOfLines={1}
+        numberOfLines={2}
         onPress={openAttention}
       />
     );

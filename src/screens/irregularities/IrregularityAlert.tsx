@@ -11,12 +11,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { joinParts } from '../../i18n/joinParts';
-import { SPACE } from '../../theme/metrics';
+import { SIZE, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { useNewIrregularities } from './useNewIrregularities';
 
-/** Leaves the header's buttons reachable. */
-const TOP_OFFSET = { narrow: 60, wide: 84 };
+/** On a phone, the alert sits under the header's buttons, clear of the keyboard. */
+const TOP_OFFSET = 60;
+/** On a wide screen, a page's actions are at the top, so it sits above the footer and a toast. */
+const BOTTOM_OFFSET = SIZE.tabBar + SIZE.control + SPACE.xxl;
 
 export function IrregularityAlert(): ReactNode {
   const { t } = useTranslation(['office', 'common']);
@@ -48,7 +50,9 @@ export function IrregularityAlert(): ReactNode {
       role="alert"
       style={[
         styles.layer,
-        { top: insets.top + TOP_OFFSET[isWide ? 'wide' : 'narrow'] },
+        isWide
+          ? { bottom: insets.bottom + BOTTOM_OFFSET }
+          : { top: insets.top + TOP_OFFSET },
       ]}
     >
       <SectionCard

@@ -54,7 +54,7 @@ it('dismisses Check times with a note', async () => {
   await pressButton(/clock was wrong/);
 
   expect(await server.waitForRequestBody(`PATCH /jobs/${job.id}`)).toEqual({
-    timeNote: "The phone's clock was wrong",
+    timeNote: 'The phone’s clock was wrong',
   });
   expect(screen.getByText('Times checked')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { JobSummary } from '@spruceline/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonDialog } from '../../components/cleaner/ReasonDialog';
-import { Row } from '../../components/layout/Row';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { BarRow } from '../../components/ui/BarRow';
 import { Button } from '../../components/ui/Button';
 import { SectionCard } from '../../components/ui/SectionCard';
@@ -33,7 +33,7 @@ export function TimeCheckCard({ job }: { job: JobSummary }): ReactNode {
         <BarRow key={flag} color={color} title={t(`timeCheck.flags.${flag}`)} />
       ))}
       {startReceivedAt && (
-        <Row>
+        <TileGrid>
           <StatTile
             compact
             label={t('timeCheck.startReceived')}
@@ -46,7 +46,7 @@ export function TimeCheckCard({ job }: { job: JobSummary }): ReactNode {
               value={formatDateTime(finishReceivedAt)}
             />
           )}
-        </Row>
+        </TileGrid>
       )}
       {timeNote ? (
         <BarRow

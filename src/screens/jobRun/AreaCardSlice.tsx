@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
   },
   bottom: {
+    // A lower slice would flatten the corners.
+    minHeight: RADIUS.card,
     marginBottom: SPACE.md,
     padding: SPACE.xs,
     borderWidth: 1,

@@ -6,7 +6,7 @@ import {
   SEVERITY_COLORS,
 } from '../../components/ui/domainIcons';
 import { SectionCard } from '../../components/ui/SectionCard';
-import { joinParts } from '../../i18n/joinParts';
+import { formatIrregularityTitle } from '../../i18n/formatIrregularityTitle';
 import { useFormat } from '../../i18n/useFormat';
 import { useJobFields } from './JobStore';
 
@@ -26,10 +26,7 @@ export function JobIrregularities(): ReactNode {
       {irregularities.map(({ id, category, severity, description, at }) => (
         <BarRow
           key={id}
-          title={joinParts(
-            t(`common:category.${category}`),
-            t(`common:severity.${severity}`),
-          )}
+          title={formatIrregularityTitle({ category, severity }, t)}
           caption={description}
           color={SEVERITY_COLORS[severity]}
           icon={CATEGORY_ICONS[category]}

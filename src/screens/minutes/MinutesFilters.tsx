@@ -103,5 +103,5 @@ export function MinutesFilters({ filter, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, minWidth: '33%', maxWidth: '100%' },
-  wideField: { flex: 1 },
+  wideField: { flexGrow: 1, maxWidth: '30%' },
 });

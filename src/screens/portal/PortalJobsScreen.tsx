@@ -15,6 +15,7 @@ import { PillTabs } from '../../components/ui/PillTabs';
 import { useJobList } from '../../data/jobs/useJobList';
 import { useSiteOptions } from '../../data/portal/useLiveOverview';
 import { useDisplayStatus } from '../../hooks/useDisplayStatus';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsWide } from '../../hooks/useIsWide';
 import { SPACE } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/routes/params';
@@ -36,6 +37,7 @@ export function PortalJobsScreen({
 }: TabScreenProps<'PortalJobs'>): ReactNode {
   const { t } = useTranslation(['portal', 'common']);
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const openJob = useOpenJob();
   const getDisplayStatus = useDisplayStatus();
   const sites = useSiteOptions();
@@ -138,7 +140,7 @@ export function PortalJobsScreen({
             value={status}
             onChange={value => setFilter({ status: value })}
           />
-          <Row style={styles.filters}>
+          <Row wrap={hasLargeText} style={styles.filters}>
             <SiteFilter
               sites={sites}
               siteId={siteId}

@@ -66,21 +66,18 @@ export function RepeatsScreen({
     <Screen
       scroll={false}
       title={t('repeat.title')}
-      actions={
-        isWide ? (
-          <Button compact {...addAction} />
-        ) : (
-          <IconButton variant="primary" {...addAction} />
-        )
-      }
+      actions={isWide && <Button compact {...addAction} />}
       toolbar={
         <Row wrap gap="md">
-          <SearchField
-            placeholder={t('repeat.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-            style={styles.search}
-          />
+          <Row style={styles.searchRow}>
+            <SearchField
+              placeholder={t('repeat.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+              style={styles.search}
+            />
+            {!isWide && <IconButton variant="primary" {...addAction} />}
+          </Row>
           <PillTabs
             label={t('repeat.title')}
             options={TABS.map(value => ({
@@ -139,5 +136,6 @@ export function RepeatsScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 280 },
+  searchRow: { flexGrow: 1, flexBasis: 280 },
+  search: { flex: 1 },
 });

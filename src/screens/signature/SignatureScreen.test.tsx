@@ -54,7 +54,7 @@ async function drawLine() {
 }
 
 async function signAs(signerName) {
-  await fillField("Signer's name", signerName);
+  await fillField('Signer’s name', signerName);
   await drawLine();
 }
 
@@ -102,7 +102,7 @@ it("fills in the main contact's name with one tap", async () => {
   await renderSignature({ contact: { name: 'Sofia Marin', phone: '' } });
   await pressButton('Sofia Marin');
 
-  expect(screen.getByLabelText("Signer's name")).toHaveDisplayValue(
+  expect(screen.getByLabelText('Signer’s name')).toHaveDisplayValue(
     'Sofia Marin',
   );
 });

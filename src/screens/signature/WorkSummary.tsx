@@ -2,7 +2,7 @@ import { getJobMinutes, type Job } from '@spruceline/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UndoneTasks } from '../../components/cleaner/UndoneTasks';
-import { Row } from '../../components/layout/Row';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { StatTile } from '../../components/ui/StatTile';
 
 interface Props {
@@ -20,7 +20,7 @@ export const WorkSummary = memo(function WorkSummary({
   const minutes = getJobMinutes(job.startedAt ?? finishedAt, finishedAt);
   return (
     <>
-      <Row>
+      <TileGrid>
         <StatTile
           label={t('signature.done')}
           value={job.doneCount}
@@ -35,7 +35,7 @@ export const WorkSummary = memo(function WorkSummary({
           label={t('signature.time')}
           value={t('common:time.minutes', { minutes })}
         />
-      </Row>
+      </TileGrid>
       <UndoneTasks tasks={job.tasks} initialCount={1} />
     </>
   );

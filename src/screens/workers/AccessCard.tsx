@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { User } from '@spruceline/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layout/Row';
+import { TileGrid } from '../../components/layout/TileGrid';
 import { BarRow } from '../../components/ui/BarRow';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -31,7 +31,7 @@ export function AccessCard({ worker }: { worker: User }): ReactNode {
 
   return (
     <SectionCard title={t('access.title')}>
-      <Row align="stretch">
+      <TileGrid>
         <StatTile
           compact
           label={t('access.lastSignIn')}
@@ -42,7 +42,7 @@ export function AccessCard({ worker }: { worker: User }): ReactNode {
           label={t('access.lastSync')}
           value={formatInstant(worker.lastSeenAt)}
         />
-      </Row>
+      </TileGrid>
       {worker.active && <InvitationRows worker={worker} />}
       <BarRow
         title={t('log.title')}
@@ -52,7 +52,8 @@ export function AccessCard({ worker }: { worker: User }): ReactNode {
       {worker.active ? (
         <Button
           compact
-          variant="dangerText"
+          variant="outline"
+          icon="circle-pause"
           label={t('access.deactivate')}
           onPress={() => setIsDeactivating(true)}
         />

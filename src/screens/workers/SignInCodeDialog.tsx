@@ -8,6 +8,7 @@ import { Dialog } from '../../components/ui/Dialog';
 import { Notice } from '../../components/ui/Notice';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
+import { useServerUrl } from '../../data/account/useServerUrl';
 import { useIssueSignInCode } from '../../data/workers/useInvitation';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
@@ -21,6 +22,7 @@ interface Props {
 export function SignInCodeDialog({ user, onClose }: Props): ReactNode {
   const { t } = useTranslation(['workers', 'common']);
   const { formatTime } = useFormat();
+  const serverUrl = useServerUrl();
   const getErrorMessage = useErrorMessage();
   const { mutate: issueCode, data, error } = useIssueSignInCode();
 
@@ -29,7 +31,7 @@ export function SignInCodeDialog({ user, onClose }: Props): ReactNode {
   return (
     <Dialog
       title={t('code.title', { name: user.name })}
-      message={t('code.steps', { email: user.email })}
+      message={t('code.steps', { address: serverUrl, email: user.email })}
       onClose={onClose}
       actions={
         <Button compact label={t('common:actions.done')} onPress={onClose} />

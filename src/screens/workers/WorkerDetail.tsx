@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { PersonHeader } from '../../components/account/PersonHeader';
 import { Grid } from '../../components/layout/Grid';
 import { PlacementContext } from '../../components/layout/PlacementContext';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
+import { ProfileHeader } from '../../components/ui/ProfileHeader';
 import { WorkerBadges } from '../../components/workers/WorkerBadges';
 import { usePendingWrites } from '../../data/core/usePendingWrites';
 import { useSyncStates } from '../../data/core/useUnsentWork';
@@ -45,13 +45,13 @@ export function WorkerDetail({ workerId }: { workerId: string }): ReactNode {
           hideHeader={isPane}
           actions={editButton}
         >
-          <PersonHeader
+          <ProfileHeader
             name={worker.name}
             caption={joinParts(t(`common:role.${worker.role}`), worker.email)}
             action={isPane && editButton}
           >
             <WorkerBadges worker={worker} syncState={syncState} />
-          </PersonHeader>
+          </ProfileHeader>
           {isOnServer && <ActivityCard workerId={workerId} />}
           <Grid
             columnCount={hasTwoColumns && worker.role === 'cleaner' ? 2 : 1}

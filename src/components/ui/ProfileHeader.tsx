@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
-import { Avatar } from '../ui/Avatar';
-import { Text } from '../ui/Text';
+import { Avatar } from './Avatar';
+import { Text } from './Text';
+
+const LONG_NAME_LENGTH = 40;
 
 interface Props {
   name: string;
@@ -13,7 +15,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function PersonHeader({
+export function ProfileHeader({
   name,
   caption,
   action,
@@ -23,7 +25,11 @@ export function PersonHeader({
     <Row gap="md">
       <Avatar name={name} size={64} />
       <Column gap="xs" style={styles.text}>
-        <Text variant="heading" headingLevel={2}>
+        <Text
+          variant={name.length > LONG_NAME_LENGTH ? 'label' : 'heading'}
+          headingLevel={2}
+          numberOfLines={4}
+        >
           {name}
         </Text>
         <Text variant="caption">{caption}</Text>
