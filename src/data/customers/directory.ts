@@ -5,7 +5,7 @@ import {
 } from '@spruceline/contract';
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError } from '../../api/ApiError';
-import { sortCustomers } from './customerSearch';
+import { getSearchText, sortCustomers } from './customerSearch';
 
 /** The device's copy of the company's customers. */
 export interface Directory {
@@ -30,6 +30,8 @@ async function applyChanges(
     });
     changes.items.forEach(customer => customersById.set(customer.id, customer));
     changes.deletedIds.forEach(id => customersById.delete(id));
+    // Fills the search cache page by page, so that the first keystroke does not.
+    changes.items.forEach(getSearchText);
     cursor = changes.cursor;
   } while (changes.hasMore);
   return cursor === previous?.cursor

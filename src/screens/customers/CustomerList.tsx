@@ -30,8 +30,8 @@ import { SPACE } from '../../theme/metrics';
 
 const STATUSES = ['active', 'inactive'] as const;
 
-// Each keystroke renders every drawn card again.
-const DRAW_DISTANCES = { browsing: 250, searching: 50 };
+// Each keystroke renders every drawn card again, and scrolls to the top.
+const DRAW_DISTANCES = { atTop: 10, scrolled: 250 };
 
 interface Props {
   selectedId: string | undefined;
@@ -48,6 +48,7 @@ export function CustomerList({ selectedId, onOpen }: Props): ReactNode {
   const listRef = useRef<FlashListRef<Customer>>(null);
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('active');
+  const [isScrolled, setIsScrolled] = useState(false);
   const matches = useCustomerSearch(customers, searchText);
   const matchesByStatus = useMemo(() => {
     const [active, inactive] = partition(matches, customer => customer.active);
@@ -106,7 +107,10 @@ export function CustomerList({ selectedId, onOpen }: Props): ReactNode {
         data={matchesByStatus[status]}
         renderItem={renderItem}
         gap={SPACE.md}
-        drawDistance={DRAW_DISTANCES[searchText ? 'searching' : 'browsing']}
+        drawDistance={DRAW_DISTANCES[isScrolled ? 'scrolled' : 'atTop']}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > 0)
+        }
         // An empty search result is not a loading or offline state.
         query={{ isLoading: false, error: null, refetch }}
         empty={
