@@ -29,6 +29,9 @@ function preloadFirstScreen(): void {
       CATALOGUES[namespace][language](),
     ),
   ]);
+
+  // The first formatter loads the locale data, which would delay the first render.
+  new Intl.DateTimeFormat(language, { dateStyle: 'full' }).format();
 }
 
 // The entry imports this module first, so that the first screen's code and

@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
+import { runChunkEarly } from './runChunkEarly.mjs';
 import { subsetIconFont } from './subsetIconFont.mjs';
 
 // React Native libraries ship their browser code as .web files, and JSX in .js files.
@@ -15,16 +16,20 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-const SHARED_MODULE_PATH =
-  /@react-navigation|src.(components.(ui|layout)|hooks|navigation|data.(core|account|report)|screens.shared)/;
-
-// Left alone, the parts that several roles share become a dozen small requests.
+// A group takes the modules that match and their imports, unless an earlier group has them.
 const codeSplitting = {
   groups: [
-    { name: 'start', tags: ['$initial' as const], priority: 1 },
+    // Needs no renderer, so it runs while the larger `start` is still downloading.
+    {
+      name: 'client',
+      test: /web.preloadFirstScreen|src.sync\b|node_modules.(@tanstack|i18next|react-i18next)\b/,
+      tags: ['$initial' as const],
+    },
     // Paper and the navigator each bring a version of it; together they compress to little more than one.
-    { name: 'color', test: /node_modules.color(-\w+)?\b/, priority: 2 },
-    { name: 'kit', test: SHARED_MODULE_PATH, minShareCount: 2 },
+    { name: 'color', test: /node_modules.color(-\w+)?\b/ },
+    { name: 'start', tags: ['$initial' as const] },
+    // A customer's first screen in one request. The other roles need most of it too.
+    { name: 'portal', test: /navigation.(RoleNavigator|roles.customer)\./ },
   ],
 };
 
@@ -37,7 +42,7 @@ export function createBaseConfig(mode: string): UserConfig {
   return {
     base: '/app/',
     define,
-    plugins: [react(), subsetIconFont()],
+    plugins: [react(), subsetIconFont(), runChunkEarly('client')],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       rolldownOptions: {

@@ -25,14 +25,7 @@ function SignedInNavigator({
 }): ReactNode {
   const [isPaywallDismissed, setIsPaywallDismissed] = useState(false);
   if (isSubscriptionActive || isPaywallDismissed) {
-    return (
-      <>
-        {role === 'customer' && <LiveDataLoader />}
-        <Suspense>
-          <RoleLoader role={role} />
-        </Suspense>
-      </>
-    );
+    return <RoleLoader role={role} />;
   }
   return (
     <GateNavigator>
@@ -55,20 +48,27 @@ export function RootNavigator(): ReactNode {
   }
 
   return (
-    <FormatProvider zoneOffsets={session?.company.zoneOffsets}>
-      {account.status === 'signed_out' && (
-        // After a deliberate sign-out, the next user starts on their own home.
-        <GateNavigator resetsUrl={wasSignedIn && account.reason === null}>
-          <SignedOutGate />
-        </GateNavigator>
-      )}
-      {account.status === 'signed_in' && (
-        <SignedInNavigator
-          key={`${account.session.user.id}/${account.session.user.role}`}
-          role={account.session.user.role}
-          isSubscriptionActive={account.isSubscriptionActive}
-        />
-      )}
-    </FormatProvider>
+    <>
+      {session?.user.role === 'customer' &&
+        session.company.subscriptionActive && <LiveDataLoader />}
+      {/* LiveDataLoader must not wait for the screens' code and strings. */}
+      <Suspense>
+        <FormatProvider zoneOffsets={session?.company.zoneOffsets}>
+          {account.status === 'signed_out' && (
+            // After a deliberate sign-out, the next user starts on their own home.
+            <GateNavigator resetsUrl={wasSignedIn && account.reason === null}>
+              <SignedOutGate />
+            </GateNavigator>
+          )}
+          {account.status === 'signed_in' && (
+            <SignedInNavigator
+              key={`${account.session.user.id}/${account.session.user.role}`}
+              role={account.session.user.role}
+              isSubscriptionActive={account.isSubscriptionActive}
+            />
+          )}
+        </FormatProvider>
+      </Suspense>
+    </>
   );
 }

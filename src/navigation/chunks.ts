@@ -28,7 +28,7 @@ const DEFINITION_LOADERS: Record<Role, () => Promise<RoleDefinition>> = {
   admin: async () => (await import('./roles/admin')).ADMIN_ROLE,
 };
 
-/** Downloads the code of `role`, and none of another role. Returns one promise a role, as `use` requires. */
+/** Downloads the code of `role`. Returns one promise a role, as `use` requires. */
 export const loadRole = memoize((role: Role) =>
   Promise.all([import('./RoleNavigator'), DEFINITION_LOADERS[role]()]),
 );

@@ -1,4 +1,8 @@
-import { getEarliestOpenDate, type LiveOverview } from '@spruceline/contract';
+import {
+  getCompanyDate,
+  getEarliestOpenDate,
+  type LiveOverview,
+} from '@spruceline/contract';
 import {
   useQuery,
   useQueryClient,
@@ -8,8 +12,8 @@ import {
 import { useEffect, useRef } from 'react';
 import type { ApiClient } from '../../api/ApiClient';
 import { useNow } from '../../hooks/useNow';
-import { useFormat } from '../../i18n/useFormat';
 import { refreshQueries, updateQueryData } from '../../sync/cache/queryUpdates';
+import { useSession } from '../account/useSession';
 import { useApi } from '../core/useApi';
 import { useFeedEvents } from '../core/useFeedEvents';
 import { applyEventsToOverview, isOverviewOutdated } from './liveOverview';
@@ -32,7 +36,8 @@ function getOverviewOptions(
 export function useOverviewUpdates(): void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { today, zoneOffsets } = useFormat();
+  const { zoneOffsets } = useSession().company;
+  const now = useNow();
 
   useEffect(
     () => void queryClient.prefetchQuery(getOverviewOptions(api)),
@@ -40,7 +45,7 @@ export function useOverviewUpdates(): void {
   );
 
   // No event marks midnight, or the hour at which a visit counts as missed.
-  const period = `${today}/${getEarliestOpenDate(useNow(), zoneOffsets)}`;
+  const period = `${getCompanyDate(now, zoneOffsets)}/${getEarliestOpenDate(now, zoneOffsets)}`;
   const fetchedPeriodRef = useRef(period);
   useEffect(() => {
     if (fetchedPeriodRef.current !== period) {

@@ -24,6 +24,8 @@ import { useOpenJob } from './useOpenJob';
 
 /** A reader who has scrolled no further than this still follows the feed. */
 const MAX_FOLLOW_OFFSET = 16;
+/** Rows further below the viewport are rendered once the reader scrolls. */
+const FOLLOW_DRAW_DISTANCE = 50;
 
 interface Props {
   view: FeedView;
@@ -114,6 +116,7 @@ export function FeedList({
         renderItem={renderItem}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
+        drawDistance={pausedSeq === null ? FOLLOW_DRAW_DISTANCE : undefined}
         contentContainerStyle={contentStyle}
         onScroll={({ nativeEvent }) =>
           setPausedSeq(
