@@ -113,7 +113,10 @@ export class UserSync {
   async refreshSession(): Promise<Session> {
     const { api, session } = this.context;
     const reply = await api.get<Session>('/auth/session');
-    session.setState(current => replaceEqualDeep(current, reply), true);
+    // `lastSeenAt` differs in most replies, and a new session renders the whole app again.
+    const { lastSeenAt } = session.getState().user;
+    const next = { ...reply, user: { ...reply.user, lastSeenAt } };
+    session.setState(current => replaceEqualDeep(current, next), true);
     if (!reply.company.subscriptionActive) {
       // No event announces a renewal.
       this.sessionTask.schedule(MINUTE_MS);

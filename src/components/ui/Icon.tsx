@@ -2,7 +2,7 @@ import {
   FontAwesome6,
   type FontAwesome6SolidIconName,
 } from '@react-native-vector-icons/fontawesome6/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
@@ -19,7 +19,11 @@ interface Props {
 }
 
 /** Decorative: the surrounding control or text carries the meaning. */
-export function Icon({ name, size = 16, color = 'ink' }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 16,
+  color = 'ink',
+}: Props): ReactNode {
   const colors = useColors();
   const boxSize = Math.ceil(size * BOX_RATIO);
   return (
@@ -35,7 +39,7 @@ export function Icon({ name, size = 16, color = 'ink' }: Props): ReactNode {
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { flexShrink: 0, textAlign: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import type { ColorName } from '../../theme/colors';
@@ -16,7 +16,7 @@ interface Props extends TextProps {
   children: ReactNode;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'caption' ? 'inkMuted' : 'ink',
   weight,
@@ -40,7 +40,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPE_SCALE,
