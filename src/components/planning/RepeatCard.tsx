@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
+import type { SyncState } from '../../types/SyncState';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { TileGrid } from '../layout/TileGrid';
@@ -20,7 +21,7 @@ import { WorkerNames } from './WorkerNames';
 
 interface Props extends ComponentProps<typeof WorkerNames> {
   repeat: Repeat;
-  syncState: ComponentProps<typeof SyncBadge>['state'];
+  syncState: SyncState;
   onPress: () => void;
 }
 

@@ -17,10 +17,10 @@ export function AppearanceCard(): ReactNode {
   const { locale } = useDevice();
   const appearance = useAppearance();
   const { updateProfile } = useProfile();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
 
   function changeLanguage(choice: Language | 'system'): void {
-    save(() => {
+    saveWrite(() => {
       appearance.setLanguageChoice(choice);
       // The server writes mails and PDFs in the account's language.
       updateProfile({ language: selectLanguage(choice, locale) });

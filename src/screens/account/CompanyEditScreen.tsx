@@ -22,7 +22,7 @@ export function CompanyEditScreen({
   const { company, updateCompany } = useProfile();
   const { data, error } = useTimeZones();
   const getErrorMessage = useErrorMessage();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const [initialValues] = useState({
     name: company.name,
     timeZone: company.timeZone,
@@ -35,7 +35,7 @@ export function CompanyEditScreen({
         updateCompanySchema.parse(values),
         initialValues,
       );
-      return save(() => updateCompany(changes))
+      return saveWrite(() => updateCompany(changes))
         ? navigation.goBack()
         : setSubmitting(false);
     },

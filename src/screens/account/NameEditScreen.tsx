@@ -15,12 +15,12 @@ export function NameEditScreen({
 }: StackScreenProps<'NameEdit'>): ReactNode {
   const { t } = useTranslation('account');
   const { user, updateProfile } = useProfile();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const form = useFormik<{ name: string }>({
     initialValues: { name: user.name },
     validate: useValidator(updateProfileSchema),
     onSubmit: (values, { setSubmitting }) =>
-      save(() => updateProfile(updateProfileSchema.parse(values)))
+      saveWrite(() => updateProfile(updateProfileSchema.parse(values)))
         ? navigation.goBack()
         : setSubmitting(false),
   });

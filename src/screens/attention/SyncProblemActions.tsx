@@ -19,7 +19,7 @@ interface Props {
 export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
   const { t } = useTranslation('office');
   const navigation = useNavigation();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { applyRemedy, dismissProblem, isRemedyPending } =
     useProblemActions(problem);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -39,7 +39,7 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
             onPress={() =>
               remedy === 'renew_subscription'
                 ? navigation.navigate('Subscription')
-                : save(applyRemedy)
+                : saveWrite(applyRemedy)
             }
           />
         )}
@@ -71,7 +71,7 @@ export function SyncProblemActions({ problem, showsJob }: Props): ReactNode {
         onClose={() => setIsConfirming(false)}
         onConfirm={() => {
           setIsConfirming(false);
-          save(dismissProblem);
+          saveWrite(dismissProblem);
         }}
       />
     </Row>

@@ -35,7 +35,7 @@ export function ContactDialog({
   const { canSendMail } = useSession().server;
   const { account, isEmailTaken, inviteContact, revokeAccess } =
     useWebViewAccess(contact);
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const saveChanges = useSaveCustomerChanges();
   const showToast = useToast();
   const name = getContactLabel(contact);
@@ -63,7 +63,7 @@ export function ContactDialog({
           onClose={onClose}
           onConfirm={() => {
             onClose();
-            if (save(inviteContact)) {
+            if (saveWrite(inviteContact)) {
               showToast(t('access.inviteDone', { name }));
             }
           }}
@@ -84,7 +84,7 @@ export function ContactDialog({
             onClose={onClose}
             onConfirm={() => {
               onClose();
-              save(() => revokeAccess(account));
+              saveWrite(() => revokeAccess(account));
             }}
           />
         )

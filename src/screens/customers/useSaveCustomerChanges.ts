@@ -10,9 +10,9 @@ export function useSaveCustomerChanges(): (
   ...changes: CustomerChange[]
 ) => boolean {
   const enqueueChanges = useEnqueueCustomerChanges();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   return (customer, ...changes) =>
-    save(() =>
+    saveWrite(() =>
       enqueueChanges(
         customer,
         changes.filter(

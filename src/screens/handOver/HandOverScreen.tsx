@@ -33,7 +33,7 @@ export function HandOverScreen({
   const { today } = useFormat();
   const { workers } = useWorkers();
   const handOverJobs = useHandOver();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const showToast = useToast();
   const firstDate = dateSchema.safeParse(params?.date).data ?? today;
 
@@ -46,7 +46,9 @@ export function HandOverScreen({
     },
     validate: useValidator(handOverSchema),
     onSubmit: (values, { setSubmitting }): void => {
-      if (save(() => handOverJobs(values, listJobs(values.fromWorkerId)))) {
+      if (
+        saveWrite(() => handOverJobs(values, listJobs(values.fromWorkerId)))
+      ) {
         showToast(t('writes.handOver'));
         navigation.goBack();
       } else {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@spruceline/contract';
 import { groupBy, sumBy } from 'es-toolkit';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/layout/Column';
@@ -13,6 +13,7 @@ import { List } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StatTile } from '../../components/ui/StatTile';
+import { useLoadAllPages } from '../../data/core/useLoadAllPages';
 import { useJobList } from '../../data/jobs/useJobList';
 import { getMonthRange } from '../../i18n/getMonthRange';
 import { useFormat } from '../../i18n/useFormat';
@@ -29,14 +30,14 @@ export function HistoryScreen(): ReactNode {
     status: 'completed',
     limit: LIMITS.pageSize,
   });
-  const { items: jobs, hasMore, loadMore, error } = jobList;
+  const { items: jobs, hasMore, error } = jobList;
   const days = useMemo(
     () => Object.entries(groupBy(jobs, job => job.date)),
     [jobs],
   );
 
   // The totals need every page of the month.
-  useEffect(loadMore, [loadMore, jobs.length]);
+  useLoadAllPages(jobList);
 
   const totals = jobs.length > 0 && (
     <Column style={styles.totals}>

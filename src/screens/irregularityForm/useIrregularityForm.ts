@@ -31,7 +31,7 @@ interface IrregularityFormState {
 
 export function useIrregularityForm(jobId: string): IrregularityFormState {
   const { createId, files } = useDevice();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { reportIrregularity } = useJobActions(jobId);
   const { initialDraft, saveDraft, clearDraft } = useDraft<IrregularityDraft>(
     getDraftName(jobId),
@@ -54,7 +54,7 @@ export function useIrregularityForm(jobId: string): IrregularityFormState {
     validate: useValidator<IrregularityDraft>(formSchema),
     async onSubmit(values) {
       if (
-        save(() =>
+        saveWrite(() =>
           reportIrregularity({ ...values, ...formSchema.parse(values) }),
         )
       ) {

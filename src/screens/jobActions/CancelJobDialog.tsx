@@ -16,7 +16,7 @@ interface Props {
 
 export function CancelJobDialog({ job, repeatId, onClose }: Props): ReactNode {
   const { t } = useTranslation('planning');
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { cancelJob } = useJobWrites();
   const { cancelRepeat } = useRepeatWrites();
 
@@ -26,9 +26,9 @@ export function CancelJobDialog({ job, repeatId, onClose }: Props): ReactNode {
       <RepeatScopeDialog
         job={job}
         action="cancel"
-        onSelectJob={() => save(() => cancelJob(job))}
+        onSelectJob={() => saveWrite(() => cancelJob(job))}
         onSelectRepeat={() =>
-          save(() => cancelRepeat(repeat, job.date, job.id))
+          saveWrite(() => cancelRepeat(repeat, job.date, job.id))
         }
         onClose={onClose}
       />
@@ -43,7 +43,7 @@ export function CancelJobDialog({ job, repeatId, onClose }: Props): ReactNode {
       confirmLabel={t('actions.cancel')}
       onConfirm={() => {
         onClose();
-        save(() => cancelJob(job));
+        saveWrite(() => cancelJob(job));
       }}
       onClose={onClose}
     />

@@ -18,7 +18,7 @@ export function PlanActions({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('planning');
   const { formatDateTime } = useFormat();
   const navigation = useNavigation();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { closeJob, reinstateJob } = useJobWrites();
   const [dialog, setDialog] = useState<'edit' | 'cancel' | 'close'>();
 
@@ -53,7 +53,7 @@ export function PlanActions({ job }: { job: JobSummary }): ReactNode {
           variant="primary"
           icon="rotate-left"
           label={t('actions.reinstate')}
-          onPress={() => save(() => reinstateJob(job))}
+          onPress={() => saveWrite(() => reinstateJob(job))}
         />
       )}
       <Button

@@ -14,7 +14,7 @@ import { useFormat } from '../../i18n/useFormat';
 export function TimeCheckCard({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('planning');
   const { formatDateTime } = useFormat();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { updateJob } = useJobWrites();
   const [isDismissing, setIsDismissing] = useState(false);
   const { timeFlags = [], timeNote, startReceivedAt, finishReceivedAt } = job;
@@ -56,7 +56,9 @@ export function TimeCheckCard({ job }: { job: JobSummary }): ReactNode {
               compact
               variant="text"
               label={t('timeCheck.restore')}
-              onPress={() => save(() => updateJob(job, { timeNote: null }))}
+              onPress={() =>
+                saveWrite(() => updateJob(job, { timeNote: null }))
+              }
             />
           }
         />

@@ -35,7 +35,7 @@ export function EditRepeatForm({
   const { formatDate, today } = useFormat();
   const navigation = useNavigation();
   const device = useDevice();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const showToast = useToast();
   const { updateRepeat, cancelRepeat } = useRepeatWrites();
   const [isEnding, setIsEnding] = useState(false);
@@ -69,7 +69,7 @@ export function EditRepeatForm({
 
   async function endRepeat(): Promise<void> {
     setIsEnding(false);
-    if (save(() => cancelRepeat(repeat, form.values.date))) {
+    if (saveWrite(() => cancelRepeat(repeat, form.values.date))) {
       showToast(t('writes.repeat.cancel'));
       // Without changes, the screen closes without asking to discard them.
       await form.setValues(form.initialValues);

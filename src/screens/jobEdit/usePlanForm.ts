@@ -22,7 +22,7 @@ export function usePlanForm({
   enqueuePlan,
 }: Options): PlanFormState {
   const navigation = useNavigation();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const [initialValues] = useState(createInitialValues);
   const validateJob = useValidator(createJobSchema, toJobRequest);
   const validateRepeat = useValidator(createRepeatSchema, toRepeatRequest);
@@ -33,7 +33,7 @@ export function usePlanForm({
       ...(values.isRepeating ? validateRepeat(values) : validateJob(values)),
     }),
     onSubmit: (values, { setSubmitting }) => {
-      if (save(() => enqueuePlan(values, initialValues))) {
+      if (saveWrite(() => enqueuePlan(values, initialValues))) {
         navigation.goBack();
       } else {
         setSubmitting(false);

@@ -17,7 +17,7 @@ export function JobFooter(): ReactNode {
   const { today } = useFormat();
   const navigation = useNavigation();
   const showToast = useToast();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { startJob } = useJobActions(job.id);
   const [dialog, setDialog] = useState<'start' | 'undone' | null>(null);
 
@@ -30,7 +30,7 @@ export function JobFooter(): ReactNode {
     if (job.date > today) {
       setDialog('start');
     } else {
-      save(startJob);
+      saveWrite(startJob);
     }
   }
 

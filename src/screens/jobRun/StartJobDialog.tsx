@@ -16,12 +16,12 @@ export function StartJobDialog({ taskId, onClose }: Props): ReactNode {
   const { t } = useTranslation('cleaner');
   const { today, formatDate } = useFormat();
   const job = useJobFields('id', 'date');
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { startJob, setTaskDone } = useJobActions(job.id);
 
   function handleConfirm(): void {
     onClose();
-    save(() => {
+    saveWrite(() => {
       startJob();
       if (taskId) {
         setTaskDone(taskId, true);

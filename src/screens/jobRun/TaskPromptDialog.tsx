@@ -16,12 +16,12 @@ interface Props extends TaskPrompt {
 
 export function TaskPromptDialog({ kind, task, onClose }: Props): ReactNode {
   const { t } = useTranslation(['cleaner', 'common']);
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { setTaskDone, setNotDoneReason } = useJobActions(task.jobId);
 
   function closeAndSave(write: () => void): void {
     onClose();
-    save(write);
+    saveWrite(write);
   }
 
   switch (kind) {

@@ -24,7 +24,7 @@ export function useTaskHandlers(
   jobStatus: JobStatus,
 ): TaskHandlers {
   const userId = useSession().user.id;
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const actions = useJobActions(jobId);
   const [prompt, setPrompt] = useState<TaskPrompt | null>(null);
   const [bulkTickedIds, setBulkTickedIds] = useState(new Set<string>());
@@ -39,12 +39,12 @@ export function useTaskHandlers(
       } else if (task.done && task.doneBy !== userId) {
         setPrompt({ kind: 'untick', task });
       } else {
-        save(() => actions.setTaskDone(task.id, !task.done));
+        saveWrite(() => actions.setTaskDone(task.id, !task.done));
       }
     },
     editReason: task => setPrompt({ kind: 'reason', task }),
     setTasksDone(taskIds, done) {
-      if (save(() => actions.setTasksDone(taskIds, done))) {
+      if (saveWrite(() => actions.setTasksDone(taskIds, done))) {
         setBulkTickedIds(new Set(done ? taskIds : []));
       }
     },

@@ -23,7 +23,7 @@ export function InvoiceFooter({
 }: Props): ReactNode {
   const { t } = useTranslation('reports');
   const isWide = useIsWide();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const markInvoiced = useMarkInvoiced(customerId);
   const [markedJobs, setMarkedJobs] = useState<JobSummary[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,7 +35,7 @@ export function InvoiceFooter({
 
   function setInvoiced(targetJobs: JobSummary[], invoiced: boolean): void {
     setIsConfirming(false);
-    if (save(() => markInvoiced(targetJobs, invoiced))) {
+    if (saveWrite(() => markInvoiced(targetJobs, invoiced))) {
       setMarkedJobs(invoiced ? targetJobs : []);
     }
   }

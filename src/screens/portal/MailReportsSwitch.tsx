@@ -9,7 +9,7 @@ export function MailReportsSwitch(): ReactNode {
   const { t } = useTranslation('portal');
   const { server } = useSession();
   const { user, updateProfile } = useProfile();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   return (
     <SwitchRow
       icon="envelope"
@@ -21,7 +21,7 @@ export function MailReportsSwitch(): ReactNode {
       }
       value={user.mailReports}
       disabled={!server.canSendMail && !user.mailReports}
-      onChange={mailReports => save(() => updateProfile({ mailReports }))}
+      onChange={mailReports => saveWrite(() => updateProfile({ mailReports }))}
     />
   );
 }

@@ -7,7 +7,7 @@ import { useSaveAction } from '../../hooks/useSaveAction';
 
 export function InvoiceRow({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('report');
-  const saveAction = useSaveAction();
+  const saveWrite = useSaveAction();
   const setInvoiced = useSetInvoiced(job);
   return (
     <Notice
@@ -16,7 +16,7 @@ export function InvoiceRow({ job }: { job: JobSummary }): ReactNode {
       message={t(job.invoiced ? 'invoice.invoiced' : 'invoice.notInvoiced')}
       action={{
         label: t(job.invoiced ? 'invoice.unmark' : 'invoice.mark'),
-        onPress: () => saveAction(() => setInvoiced(!job.invoiced)),
+        onPress: () => saveWrite(() => setInvoiced(!job.invoiced)),
       }}
     />
   );

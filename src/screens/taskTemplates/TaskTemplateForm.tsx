@@ -41,7 +41,7 @@ export function TaskTemplateForm({
 }: Props): ReactNode {
   const { t } = useTranslation(['records', 'common']);
   const device = useDevice();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const { createTemplate, updateTemplate, deleteTemplate } =
     useTaskTemplateActions();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -60,7 +60,7 @@ export function TaskTemplateForm({
     validate: useValidator(taskTemplateFieldsSchema, toSchemaInput),
     onSubmit: (values, { setSubmitting }) => {
       const fields = taskTemplateFieldsSchema.parse(toSchemaInput(values));
-      const isSaved = save(() =>
+      const isSaved = saveWrite(() =>
         template
           ? updateTemplate(template, pickChangedFields(fields, initialValues))
           : createTemplate({ id: initialValues.id, ...fields }),
@@ -75,7 +75,7 @@ export function TaskTemplateForm({
 
   function confirmDelete(): void {
     setIsConfirmingDelete(false);
-    if (save(() => deleteTemplate(initialValues))) {
+    if (saveWrite(() => deleteTemplate(initialValues))) {
       onDeleted();
     }
   }

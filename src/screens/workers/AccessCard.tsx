@@ -19,14 +19,14 @@ export function AccessCard({ worker }: { worker: User }): ReactNode {
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const { updateWorker } = useWorkerActions();
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const [isDeactivating, setIsDeactivating] = useState(false);
   const formatInstant = (instant: string | null): string =>
     instant === null ? t('access.never') : formatDateTime(instant);
 
   function setActive(active: boolean): void {
     setIsDeactivating(false);
-    save(() => updateWorker(worker, { active }));
+    saveWrite(() => updateWorker(worker, { active }));
   }
 
   return (

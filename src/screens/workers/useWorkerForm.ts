@@ -37,7 +37,7 @@ export function useWorkerForm(
   const isOnline = useConnection().status === 'live';
   const { inviteWorker, updateWorker } = useWorkerActions();
   const validateSchema = useValidator<Values>(formSchema);
-  const save = useSaveAction();
+  const saveWrite = useSaveAction();
   const showToast = useToast();
 
   function isEmailTaken(text: string): boolean {
@@ -69,7 +69,7 @@ export function useWorkerForm(
       ...validateSchema(values),
     }),
     onSubmit: (values, { setSubmitting }) => {
-      if (save(() => enqueueValues(formSchema.parse(values)))) {
+      if (saveWrite(() => enqueueValues(formSchema.parse(values)))) {
         onSaved(id);
       } else {
         setSubmitting(false);
