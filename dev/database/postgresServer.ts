@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 import { ConfigurationError } from '../../server/src/settings';
 import { getConnectionAdvice } from './connectionAdvice';
@@ -59,7 +60,10 @@ export async function createDatabase(
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await queryServer(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
-  );
+  const sql = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`;
+  // FORCE fails while autovacuum is connected, unless the login is a superuser.
+  await retry(() => queryServer(sql), {
+    retries: 20,
+    delay: 500,
+  });
 }

@@ -23,3 +23,8 @@ export function toCoordinates(
     ? { lat, lng }
     : null;
 }
+
+/** Six decimals resolve about 0.1 m. */
+export function formatPosition({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}

@@ -1,4 +1,5 @@
 import {
+  formatPosition,
   isReceivedLate,
   toCoordinates,
   type EntryLocation,
@@ -36,7 +37,7 @@ export function useEntryText(jobDate: string): EntryText {
       const position = toCoordinates(location.lat, location.lng);
       return joinParts(
         formatAddress(location),
-        position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`,
+        position && formatPosition(position),
       );
     },
     formatDelay: (at, receivedAt) =>

@@ -1,4 +1,8 @@
-import { toCoordinates, type LoginEvent } from '@spruceline/contract';
+import {
+  formatPosition,
+  toCoordinates,
+  type LoginEvent,
+} from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,10 +20,7 @@ const DEVICE_SUFFIX_LENGTH = 4;
 
 function formatLocation({ address, lat, lng }: LoginEvent): string | null {
   const position = toCoordinates(lat, lng);
-  return (
-    address ??
-    (position && `${position.lat.toFixed(4)}, ${position.lng.toFixed(4)}`)
-  );
+  return address ?? (position && formatPosition(position));
 }
 
 export function LoginEventRow({ event }: { event: LoginEvent }): ReactNode {

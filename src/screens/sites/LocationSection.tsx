@@ -1,3 +1,4 @@
+import { formatPosition } from '@spruceline/contract';
 import type { FormikProps } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { TextField } from '../../components/ui/TextField';
 import { useFindAddress } from '../../data/location/useFindAddress';
 import { useRequestPosition } from '../../data/location/useRequestPosition';
 import { useDevice } from '../../device/DeviceContext';
-import { formatPosition, parsePosition } from './positionText';
+import { parsePosition } from './positionText';
 import { PositionView } from './PositionView';
 import type { SiteFormValues } from './siteFormValues';
 

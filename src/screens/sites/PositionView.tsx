@@ -1,4 +1,4 @@
-import type { Coordinates } from '@spruceline/contract';
+import { formatPosition, type Coordinates } from '@spruceline/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { useSession } from '../../data/account/useSession';
 import { useDevice } from '../../device/DeviceContext';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { RADIUS } from '../../theme/metrics';
-import { formatPosition } from './positionText';
 
 /** Mapbox crashes without a token, so the map is mounted only when the server gives one. */
 export function PositionView({

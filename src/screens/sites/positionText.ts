@@ -4,7 +4,6 @@ import {
   longitudeSchema,
 } from '@spruceline/contract';
 
-const DECIMAL_COUNT = 6;
 const NUMBER = '\\d{1,3}(?:[.,]\\d+)?';
 const LINK_NUMBER = '(-?\\d{1,3}\\.\\d+)';
 
@@ -60,8 +59,4 @@ export function parsePosition(text: string): Coordinates | null {
     latitudeSchema.safeParse(position?.lat).success &&
     longitudeSchema.safeParse(position?.lng).success;
   return isValid ? position : null;
-}
-
-export function formatPosition({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(DECIMAL_COUNT)}, ${lng.toFixed(DECIMAL_COUNT)}`;
 }

@@ -1,4 +1,5 @@
 import {
+  formatPosition,
   areaFieldsSchema,
   type Site,
   siteFieldsSchema,
@@ -9,7 +10,7 @@ import * as z from 'zod';
 import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { omitBlankTasks } from '../../components/sites/taskLists';
 import type { CustomerChange } from '../../data/customers/customerWrites';
-import { formatPosition, parsePosition } from './positionText';
+import { parsePosition } from './positionText';
 
 export const siteFormSchema = siteFieldsSchema
   .pick({ name: true, address: true, accessNotes: true })
