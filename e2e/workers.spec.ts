@@ -36,6 +36,21 @@ test('an invitation that is entered offline is mailed after reconnecting', async
   await expectAccessible(page);
 });
 
+test('the sign-in code comes with the address to enter it at', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.admin, {
+    path: `workers/${company.cleanerA.id}`,
+  });
+
+  await page.getByRole('button', { name: 'Show a sign-in code' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    new URL(page.url()).origin,
+  );
+});
+
 test('a cleaner signs in with the code that an admin shows', async ({
   company,
   openApp,

@@ -10,6 +10,7 @@ import { STATUS_STYLES } from '../../components/ui/domainIcons';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Select } from '../../components/ui/Select';
+import { Text } from '../../components/ui/Text';
 import { useJobList } from '../../data/jobs/useJobList';
 import { useDisplayStatus } from '../../hooks/useDisplayStatus';
 import { joinParts } from '../../i18n/joinParts';
@@ -72,7 +73,6 @@ export function CustomerJobs({ customer }: { customer: Customer }): ReactNode {
             caption={joinParts(
               formatPlannedStart(job),
               t(`common:jobStatus.${getDisplayStatus(job)}`),
-              formatNames(job.workers.map(worker => worker.name)),
               job.minutes !== null && formatDuration(job.minutes),
               job.status === 'completed' &&
                 !job.invoiced &&
@@ -80,7 +80,13 @@ export function CustomerJobs({ customer }: { customer: Customer }): ReactNode {
             )}
             numberOfLines={2}
             onPress={() => navigation.navigate('Report', { jobId: job.id })}
-          />
+          >
+            {job.workers.length > 0 && (
+              <Text variant="caption" numberOfLines={1}>
+                {formatNames(job.workers.map(worker => worker.name))}
+              </Text>
+            )}
+          </BarRow>
         )}
       />
     </>
