@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { Logger, StreamableFile } from '@nestjs/common';
 import { type CsvSeparator, toSafeFileName } from '@spruceline/contract';
 import { create as createContentDisposition } from 'content-disposition';
@@ -21,7 +22,23 @@ const FORMAT_BY_SEPARATOR = {
   semicolon: { delimiter: ';', decimalMark: ',' },
 };
 
+const ROWS_PER_TURN = 25;
+
 const logger = new Logger('CsvResponse');
+
+/** Lets the event loop serve other requests while a long export is formatted. */
+async function* interleaveRows(
+  rows: CsvDownload['rows'],
+): AsyncGenerator<CsvRow> {
+  let rowCount = 0;
+  for await (const row of rows) {
+    yield row;
+    rowCount += 1;
+    if (rowCount % ROWS_PER_TURN === 0) {
+      await setImmediate();
+    }
+  }
+}
 
 /** Returns a streamed CSV download for a controller to return. */
 export function createCsvResponse({
@@ -43,7 +60,7 @@ export function createCsvResponse({
   });
   csvStream.write(header);
   // An error destroys `csvStream`, so the client gets a failed download, not a short file.
-  pipeline(rows, csvStream, error => {
+  pipeline(interleaveRows(rows), csvStream, error => {
     if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
       logger.error(error.stack);
     }

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { foldText } from '@spruceline/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -26,10 +26,6 @@ interface Props<Value> extends PopoverProps {
   /** Makes the options radio buttons. Omit it for a menu of actions. */
   selection?: { value: Value | null | undefined };
   onSelect: (value: Value) => void;
-}
-
-function foldText(text: string): string {
-  return deburr(text).toLowerCase().trim();
 }
 
 export function Menu<Value>({

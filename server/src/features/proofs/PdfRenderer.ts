@@ -19,6 +19,8 @@ export class PdfRenderer implements OnApplicationShutdown {
       filename: join(adapters.workerDirectory, 'pdfWorker.mjs'),
       minThreads: 0,
       maxThreads: 1,
+      // Requests and the feed take precedence on a busy machine.
+      niceIncrement: 15,
       // Without a limit, V8 lets a long report's garbage grow the process.
       resourceLimits: {
         maxOldGenerationSizeMb: 384,

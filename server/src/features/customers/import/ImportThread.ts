@@ -27,6 +27,8 @@ export class ImportThread implements OnApplicationShutdown {
       filename: join(adapters.workerDirectory, 'importWorker.mjs'),
       minThreads: 0,
       maxThreads: 1,
+      // Requests and the feed take precedence on a busy machine.
+      niceIncrement: 15,
       idleTimeout: MINUTE_MS,
       resourceLimits: HEAP_LIMITS,
     });
