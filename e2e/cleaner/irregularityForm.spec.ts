@@ -32,15 +32,13 @@ test('a draft and its photo survive a reload, and then upload', async ({
   await page.reload();
   await pressButton(page, 'Send');
 
-  await expect
-    .poll(listIrregularities)
-    .toMatchObject([
-      {
-        description: DESCRIPTION,
-        severity: 'high',
-        photoUrl: expect.any(String),
-      },
-    ]);
+  await expect.poll(listIrregularities).toMatchObject([
+    {
+      description: DESCRIPTION,
+      severity: 'high',
+      photoUrl: expect.any(String),
+    },
+  ]);
 });
 
 test('a rotated photo becomes an upright, resized JPEG without metadata', async ({
