@@ -46,7 +46,7 @@ test("an event shows who, device, place and time under the company's day", async
 test('a position without an address shows its coordinates', async () => {
   await renderLog({ address: null });
 
-  expect(await screen.findByText(/52\.5200, 13\.4050/)).toBeVisible();
+  expect(await screen.findByText(/52\.520000, 13\.405000/)).toBeVisible();
 });
 
 test('choosing a user filters the log', async () => {
