@@ -3,6 +3,7 @@ import iconFontUrl from '@react-native-vector-icons/fontawesome6/fonts/FontAweso
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import './styles.css';
+import { suppressEmulatedMouse } from './suppressEmulatedMouse';
 
 /** Renders `content` into the document, with the app's fonts and styles. */
 export function renderPage(content: ReactNode): void {
@@ -11,5 +12,6 @@ export function renderPage(content: ReactNode): void {
       display: 'block',
     }),
   );
+  document.addEventListener('pointerdown', suppressEmulatedMouse);
   createRoot(document.getElementById('root') as HTMLElement).render(content);
 }

@@ -2,6 +2,7 @@ import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   StatusBar,
   StyleSheet,
   useColorScheme,
@@ -17,6 +18,8 @@ import type { IconName } from '../ui/Icon';
 const PAPER_ICONS: Record<string, IconName> = { close: 'xmark' };
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  // In a browser each ripple adds compositor layers, which delay the tap's own frame.
+  rippleEffectEnabled: Platform.OS !== 'web',
   icon: ({ name, size, color }) => (
     <FontAwesome6
       aria-hidden

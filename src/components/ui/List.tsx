@@ -11,6 +11,9 @@ import { ErrorState } from './ErrorState';
 import { QueryState, type QueryStatus } from './QueryState';
 import { Skeleton } from './Skeleton';
 
+/** FlashList's default on phones. Its browser default draws twice as far, which slows every tap. */
+const DRAW_DISTANCE = 250;
+
 interface ListQuery extends QueryStatus {
   hasMore?: boolean;
   isLoadingMore?: boolean;
@@ -41,6 +44,7 @@ export function List<Item>({
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

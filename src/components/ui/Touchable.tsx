@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
+  View,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '../../theme/useColors';
+
+/** Paper draws a ripple on Android and an underlay on iOS. Browsers get that underlay from here. */
+const IS_BROWSER = Platform.OS === 'web';
 
 interface Props extends Pick<
   PressableProps,
@@ -42,15 +46,25 @@ export function Touchable({
       role={role}
       onPress={() => onPress()}
       // A browser derives the lasting hover tint from it, under which text must keep its contrast.
-      rippleColor={Platform.OS === 'web' ? colors.softRipple : colors.ripple}
+      rippleColor={IS_BROWSER ? colors.softRipple : colors.ripple}
       underlayColor={colors.ripple}
       style={[styles.clip, style]}
     >
-      <>{children}</>
+      {({ pressed }) => (
+        <>
+          {pressed && IS_BROWSER && (
+            <View
+              style={[styles.underlay, { backgroundColor: colors.ripple }]}
+            />
+          )}
+          {children}
+        </>
+      )}
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
+  underlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
