@@ -1,9 +1,10 @@
-import { pipeline } from 'node:stream';
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { Logger, StreamableFile } from '@nestjs/common';
 import { type CsvSeparator, toSafeFileName } from '@spruceline/contract';
 import { create as createContentDisposition } from 'content-disposition';
-import { stringify } from 'csv-stringify';
+import { type Options, stringify } from 'csv-stringify/sync';
+import { runBulkStep } from '../runBulkStep';
 import { escapeSpreadsheetText } from './spreadsheetText';
 
 export type CsvRow = (string | number | null)[];
@@ -22,34 +23,17 @@ const FORMAT_BY_SEPARATOR = {
   semicolon: { delimiter: ';', decimalMark: ',' },
 };
 
-const ROWS_PER_TURN = 25;
+const ROWS_PER_CHUNK = 100;
 
 const logger = new Logger('CsvResponse');
 
-/** Lets the event loop serve other requests while a long export is formatted. */
-async function* interleaveRows(
-  rows: CsvDownload['rows'],
-): AsyncGenerator<CsvRow> {
-  let rowCount = 0;
-  for await (const row of rows) {
-    yield row;
-    rowCount += 1;
-    if (rowCount % ROWS_PER_TURN === 0) {
-      await setImmediate();
-    }
-  }
-}
-
-/** Returns a streamed CSV download for a controller to return. */
-export function createCsvResponse({
-  baseName,
+async function* generateChunks({
   separator,
   header,
   rows,
-}: CsvDownload): StreamableFile {
+}: CsvDownload): AsyncGenerator<string> {
   const { delimiter, decimalMark } = FORMAT_BY_SEPARATOR[separator];
-  const csvStream = stringify({
-    bom: true,
+  const options: Options = {
     delimiter,
     record_delimiter: 'windows',
     quoted_match: /[,;\t\r\n]/,
@@ -57,16 +41,30 @@ export function createCsvResponse({
       string: escapeSpreadsheetText,
       number: value => String(value).replace('.', decimalMark),
     },
-  });
-  csvStream.write(header);
-  // An error destroys `csvStream`, so the client gets a failed download, not a short file.
-  pipeline(interleaveRows(rows), csvStream, error => {
-    if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      logger.error(error.stack);
+  };
+  yield stringify([header], { ...options, bom: true });
+  const bufferedRows: CsvRow[] = [];
+  for await (const row of rows) {
+    bufferedRows.push(row);
+    if (bufferedRows.length === ROWS_PER_CHUNK) {
+      yield stringify(bufferedRows.splice(0), options);
+      // Yields to other requests, and to a step of a PDF or an import.
+      await runBulkStep(() => setImmediate());
     }
-  });
-  return new StreamableFile(csvStream, {
+  }
+  yield stringify(bufferedRows, options);
+}
+
+/** Returns a streamed CSV download for a controller to return. */
+export function createCsvResponse(download: CsvDownload): StreamableFile {
+  // An error destroys the stream, so the client gets a failed download, not a short file.
+  const stream = Readable.from(generateChunks(download), {
+    objectMode: false,
+  }).on('error', error => logger.error(error.stack));
+  return new StreamableFile(stream, {
     type: 'text/csv; charset=utf-8',
-    disposition: createContentDisposition(toSafeFileName(baseName, 'csv')),
+    disposition: createContentDisposition(
+      toSafeFileName(download.baseName, 'csv'),
+    ),
   });
 }

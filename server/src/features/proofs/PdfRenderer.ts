@@ -1,9 +1,11 @@
 import { join } from 'node:path';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { MINUTE_MS, toSafeFileName } from '@spruceline/contract';
+import { Mutex } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { Adapters } from '../../adapters/Adapters';
 import { ProblemError } from '../../http/ProblemError';
+import { runBulkStep } from '../../runBulkStep';
 import { getProofName, type Proof } from './Proof';
 
 const MAX_PENDING_RENDERS = 50;
@@ -13,6 +15,9 @@ const RETRY_AFTER_SECONDS = 10;
 @Injectable()
 export class PdfRenderer implements OnApplicationShutdown {
   private readonly pool: Piscina<Proof, Uint8Array>;
+  /** Renders queue here, so an import or export waits for one of them at most. */
+  private readonly mutex = new Mutex();
+  private pendingCount = 0;
 
   constructor(adapters: Adapters) {
     this.pool = new Piscina({
@@ -37,15 +42,22 @@ export class PdfRenderer implements OnApplicationShutdown {
   async renderFile(
     proof: Proof,
   ): Promise<{ filename: string; content: Buffer }> {
-    if (this.pool.queueSize >= MAX_PENDING_RENDERS) {
+    if (this.pendingCount > MAX_PENDING_RENDERS) {
       throw new ProblemError('too_many_requests', {
         detail: `The limit of ${MAX_PENDING_RENDERS} queued PDFs is reached. Retry later.`,
         retryAfterSeconds: RETRY_AFTER_SECONDS,
       });
     }
-    return {
-      filename: toSafeFileName(getProofName(proof), 'pdf'),
-      content: Buffer.from(await this.pool.run(proof)),
-    };
+    this.pendingCount += 1;
+    await this.mutex.acquire();
+    try {
+      return {
+        filename: toSafeFileName(getProofName(proof), 'pdf'),
+        content: Buffer.from(await runBulkStep(() => this.pool.run(proof))),
+      };
+    } finally {
+      this.pendingCount -= 1;
+      this.mutex.release();
+    }
   }
 }

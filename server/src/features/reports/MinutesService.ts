@@ -12,7 +12,7 @@ import type { UserActor } from '../../db/Actor';
 import { Database } from '../../db/Database';
 import { getSelectionValues, JOB_SELECTION } from './jobSelection';
 
-const LINES_PER_QUERY = 250;
+const LINES_PER_QUERY = 100;
 
 const SELECT_CUSTOMER_TOTALS = `
   SELECT id, name, number, order_reference, minutes, job_count, not_invoiced_count, check_times_count

@@ -9,6 +9,7 @@ import {
 import { Piscina } from 'piscina';
 import { Adapters } from '../../../adapters/Adapters';
 import { ProblemError } from '../../../http/ProblemError';
+import { runBulkStep } from '../../../runBulkStep';
 import type { WriteBatch, WriteContext } from '../store/writeBatch';
 import type { PlanRequest, WorkerReply } from './importWorker';
 
@@ -65,9 +66,10 @@ export class ImportThread implements OnApplicationShutdown {
     // A failed worker leaves the stream open.
     const abortController = new AbortController();
     planning.catch((error: unknown) => abortController.abort(error));
-    await readable.pipeTo(new WritableStream({ write: saveBatch }), {
-      signal: abortController.signal,
+    const batchSink = new WritableStream<WriteBatch>({
+      write: batch => runBulkStep(() => saveBatch(batch)),
     });
+    await readable.pipeTo(batchSink, { signal: abortController.signal });
     return planning;
   }
 

@@ -93,9 +93,10 @@ export function planFile({
     const parsed = await readTable(Buffer.from(file)).then(table =>
       parseRows(table, mapping),
     );
-    const customers = customerPages.flatMap(
-      page => JSON.parse(Buffer.from(page).toString()) as Customer[],
-    );
+    // Empties the array, so that its buffers are freed before the batches are written.
+    const customers = customerPages
+      .splice(0)
+      .flatMap(page => JSON.parse(Buffer.from(page).toString()) as Customer[]);
     const company = { id: companyId, customers };
     if (!output) {
       const outcomes: ImportOutcome[] = [];

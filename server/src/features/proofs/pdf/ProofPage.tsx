@@ -5,8 +5,8 @@ import {
   Text,
   View,
 } from '@react-pdf/renderer';
-import type { ReactNode } from 'react';
-import { FONT_FAMILIES } from './fonts';
+import { type ReactNode, use } from 'react';
+import { FontFamiliesContext } from './fonts';
 import { useFormatter } from './FormatterContext';
 import { ProductMark } from './ProductMark';
 import { COLORS, sharedStyles } from './theme';
@@ -29,6 +29,7 @@ export function ProofPage({
   children,
 }: Props): ReactNode {
   const { t } = useFormatter();
+  const fontFamily = use(FontFamiliesContext);
   // `layout` selects the pagination engine whose time is linear in the page count.
   const renderLayout: PageProps['layout'] = ({
     children: content,
@@ -53,7 +54,7 @@ export function ProofPage({
     </>
   );
   return (
-    <Page size="A4" layout={renderLayout} style={styles.page}>
+    <Page size="A4" layout={renderLayout} style={[styles.page, { fontFamily }]}>
       {children}
     </Page>
   );
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
     paddingTop: 36,
     paddingBottom: 26,
     paddingHorizontal: 44,
-    fontFamily: FONT_FAMILIES,
     fontSize: 9,
     color: COLORS.ink,
   },

@@ -1,7 +1,7 @@
 import { Document, renderToBuffer } from '@react-pdf/renderer';
 import { getProofName, type Proof } from '../Proof';
 import { createProofFormatter } from '../ProofFormatter';
-import { toPrintableText } from './fonts';
+import { FontFamiliesContext, prepareText } from './fonts';
 import { FormatterContext } from './FormatterContext';
 import { shrinkImages } from './images';
 import { JobPages } from './JobPages';
@@ -9,7 +9,7 @@ import { SitePages } from './SitePages';
 
 /** The entry point of the PDF worker thread. */
 export default async function renderProof(input: Proof): Promise<Buffer> {
-  const proof = toPrintableText(input);
+  const { data: proof, fontFamilies } = await prepareText(input);
   const pages =
     proof.kind === 'job' ? (
       <JobPages
@@ -27,7 +27,7 @@ export default async function renderProof(input: Proof): Promise<Buffer> {
       producer="Spruceline"
     >
       <FormatterContext value={createProofFormatter(proof)}>
-        {pages}
+        <FontFamiliesContext value={fontFamilies}>{pages}</FontFamiliesContext>
       </FormatterContext>
     </Document>,
   );
