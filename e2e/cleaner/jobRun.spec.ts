@@ -39,6 +39,18 @@ test("a partner's tick appears with their name", async ({
   await expect(getTask(page, 'Wipe worktops')).toContainText(cleanerB.name);
 });
 
+test('a tap on a touch screen ticks a task', async ({ company, openApp }) => {
+  const job = await createStartedJob(company);
+  const page = await openApp(company.cleanerA, {
+    path: `jobs/${job.id}/run`,
+    hasTouch: true,
+  });
+
+  await getTask(page, 'Wipe worktops').tap();
+
+  await expect(getTask(page, 'Wipe worktops')).toBeChecked();
+});
+
 test('an open job that is reassigned says so', async ({ company, openApp }) => {
   const job = await planJob(company);
   const page = await openApp(company.cleanerA, { path: `jobs/${job.id}/run` });

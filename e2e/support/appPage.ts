@@ -16,6 +16,7 @@ export interface AppOptions extends Pick<LaunchOptions, 'billing'> {
   viewport?: keyof typeof VIEWPORTS;
   /** Without a position, the browser refuses the location permission. */
   gps?: { lat: number; lng: number; accuracy?: number } | 'denied';
+  hasTouch?: boolean;
   locale?: string;
   colorScheme?: 'light' | 'dark';
   /** The device's own zone. The default differs from every test company's. */
@@ -55,6 +56,7 @@ export async function createAppContext(
   {
     viewport = 'phone',
     gps = 'denied',
+    hasTouch,
     locale = 'en-GB',
     colorScheme = 'light',
     timezoneId = 'America/Denver',
@@ -65,6 +67,7 @@ export async function createAppContext(
     baseURL: `${serverUrl}/app/`,
     viewport: VIEWPORTS[viewport],
     reducedMotion: 'reduce',
+    hasTouch,
     locale,
     colorScheme,
     timezoneId,

@@ -1,15 +1,13 @@
 import { LIMITS } from '@spruceline/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { planJob } from '../../server/test/support/jobFixture';
+import {
+  planJob,
+  planJobWithTasks,
+} from '../../server/test/support/jobFixture';
 import { startTestServer } from '../../server/test/support/testServer';
 import { StorageFullError } from '../../src/types/StorageFullError';
-import {
-  createSyncFixture,
-  openPhone,
-  planJobWithTasks,
-  POLL,
-} from './syncFixture';
+import { createSyncFixture, openPhone, POLL } from './syncFixture';
 
 const server = await startTestServer();
 

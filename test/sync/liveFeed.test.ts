@@ -1,12 +1,14 @@
 import { MINUTE_MS } from '@spruceline/contract';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { readFeed } from '../../server/test/support/feedClient';
-import { planJob } from '../../server/test/support/jobFixture';
+import {
+  planJob,
+  planJobWithTasks,
+} from '../../server/test/support/jobFixture';
 import { startTestServer } from '../../server/test/support/testServer';
 import {
   createSyncFixture,
   openPhone,
-  planJobWithTasks,
   POLL,
   startSecondServer,
 } from './syncFixture';

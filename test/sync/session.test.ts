@@ -6,15 +6,14 @@ import {
   createTestCompany,
   type TestUser,
 } from '../../server/test/support/companyFixture';
-import { planJob } from '../../server/test/support/jobFixture';
+import {
+  createStartedJob,
+  planJob,
+  planJobWithTasks,
+} from '../../server/test/support/jobFixture';
 import { startTestServer } from '../../server/test/support/testServer';
 import { TestPhone } from '../support/TestPhone';
-import {
-  createSyncFixture,
-  openPhone,
-  planJobWithTasks,
-  POLL,
-} from './syncFixture';
+import { createSyncFixture, openPhone, POLL } from './syncFixture';
 
 const server = await startTestServer();
 
@@ -68,6 +67,17 @@ test('a cold start without network has the jobs of the next 7 days, ready to run
     accessNotes: 'Alarm code 4711',
   });
   expect(phone.getJob(laterJob.id)).toBeUndefined();
+});
+
+test('a running job of an earlier week is cached with its tasks', async () => {
+  const company = await createTestCompany(server);
+  const job = await createStartedJob(company, {
+    date: addDays(company.today, -7),
+  });
+
+  const phone = await openPhone(server, company.cleanerA);
+
+  expect(phone.getJob(job.id)?.tasks).toHaveLength(4);
 });
 
 test('an expired token fails none of 12 queued writes, and all go after signing in', async () => {

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import type { FeedEvent } from '@spruceline/contract';
-import { range } from 'es-toolkit';
 import { inject, onTestFinished } from 'vitest';
 import { createServer } from '../../server/src/createServer';
 import { readSettings } from '../../server/src/settings';
@@ -10,26 +8,13 @@ import {
   type TestUser,
 } from '../../server/test/support/companyFixture';
 import { readFeed } from '../../server/test/support/feedClient';
-import { getJob, planJob } from '../../server/test/support/jobFixture';
+import { getJob, planJobWithTasks } from '../../server/test/support/jobFixture';
 import type { TestServer } from '../../server/test/support/testServer';
 import type { MemoryDevice } from '../support/createMemoryDevice';
 import { TestPhone } from '../support/TestPhone';
 
 /** For `expect.poll`, whose default timeout is shorter than the client's backoff. */
 export const POLL = { timeout: 30_000, interval: 20 };
-
-export function planJobWithTasks(
-  company: TestCompany,
-  taskCount: number,
-  workerIds = [company.cleanerA.id],
-) {
-  const tasks = range(taskCount).map(index => ({
-    id: randomUUID(),
-    areaId: company.customerX.areas[0]!.id,
-    label: `Task ${index + 1}`,
-  }));
-  return planJob(company, { tasks, workerIds });
-}
 
 /** Starts another server on the database of `server`. The caller closes it. */
 export function startSecondServer({ databaseUrl }: TestServer) {

@@ -11,6 +11,7 @@ export const LIMITS = {
   workersPerJob: 100,
   taskChangesPerRequest: 200,
   pageSize: 200,
+  tasksPerPage: 500,
   nameLength: 200,
   addressLength: 500,
   notesLength: 5000,

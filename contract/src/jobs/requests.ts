@@ -121,7 +121,7 @@ export const jobQuerySchema = pageQuerySchema
     checkTimes: z.stringbool().optional(),
     /** Sort direction of date and start time. */
     order: z.enum(['asc', 'desc']).default('desc'),
-    /** `true` returns each job with its tasks, irregularities and signature. */
+    /** `true` returns each job with its tasks, irregularities and signature, in shorter pages. */
     details: z.stringbool().default(false),
   })
   .check(dateOrderCheck);

@@ -4,6 +4,7 @@ import {
   createCompletedJob,
   createStartedJob,
   planJob,
+  planJobWithTasks,
 } from '../support/jobFixture';
 import { startTestServer } from '../support/testServer';
 
@@ -62,6 +63,22 @@ test('details=true returns whole jobs', async () => {
   expect(body.items).toEqual([
     (await cleanerB.get(`/jobs/${jobs[4].id}`)).body,
   ]);
+});
+
+test('a page with details ends at 500 tasks, and its cursor leads to the rest', async () => {
+  const otherCompany = await createTestCompany(server);
+  await Promise.all(
+    [300, 300, 300].map(taskCount => planJobWithTasks(otherCompany, taskCount)),
+  );
+
+  const firstPage = await otherCompany.admin.get('/jobs?details=true');
+  const secondPage = await otherCompany.admin.get(
+    `/jobs?details=true&cursor=${firstPage.body.nextCursor}`,
+  );
+
+  expect(firstPage.body.items).toHaveLength(2);
+  expect(secondPage.body.items).toHaveLength(1);
+  expect(secondPage.body.nextCursor).toBeNull();
 });
 
 test.each([

@@ -8,6 +8,7 @@ import type {
   TaskChange,
   UploadKind,
 } from '@spruceline/contract';
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import type { TestCompany, TestUser } from './companyFixture';
 
@@ -50,6 +51,19 @@ export function planJob(
   return requireSuccess(
     company.admin.post('/jobs', createJobRequest(company, options)),
   );
+}
+
+export function planJobWithTasks(
+  company: TestCompany,
+  taskCount: number,
+  workerIds = [company.cleanerA.id],
+) {
+  const tasks = range(taskCount).map(index => ({
+    id: randomUUID(),
+    areaId: company.customerX.areas[0]!.id,
+    label: `Task ${index + 1}`,
+  }));
+  return planJob(company, { tasks, workerIds });
 }
 
 export function getJob(user: TestUser, job: { id: string }): Promise<Job> {

@@ -11,7 +11,7 @@ import {
   QueryObserver,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
-import { partition, uniqBy } from 'es-toolkit';
+import { differenceBy, partition, unionBy } from 'es-toolkit';
 import { fetchAllItems } from '../../api/fetchAllItems';
 import type { Unsubscribe } from '../../device/Device';
 import { BackgroundTask } from '../BackgroundTask';
@@ -24,7 +24,9 @@ import { matchesJobFilter, toJobSummary } from './jobLists';
 const DAYS_AHEAD = 7;
 
 /** The range starts yesterday because a night shift stays on Today until 06:00. */
-function getScheduleFilters(zoneOffsets: readonly ZoneOffset[]): JobFilter[] {
+function getScheduleFilters(
+  zoneOffsets: readonly ZoneOffset[],
+): [dateFilter: JobFilter, runningFilter: JobFilter] {
   const today = getCompanyDate(Date.now(), zoneOffsets);
   return [
     { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) },
@@ -69,12 +71,19 @@ function removeOtherJobs(
 
 async function fetchSchedule(context: UserContext): Promise<JobSummary[]> {
   const { zoneOffsets } = context.session.getState().company;
-  const results = await Promise.all(
-    getScheduleFilters(zoneOffsets).map(filter =>
-      fetchAllItems<Job>(context.api, '/jobs', { ...filter, details: true }),
-    ),
-  );
-  const jobs = uniqBy(results.flat(), job => job.id);
+  const [dateFilter, runningFilter] = getScheduleFilters(zoneOffsets);
+  const fetchDetails = (filter: JobFilter): Promise<Job[]> =>
+    fetchAllItems(context.api, '/jobs', { ...filter, details: true });
+  // A running job is usually within the dates, and its tasks are downloaded once.
+  const [datedJobs, runningJobs] = await Promise.all([
+    fetchDetails(dateFilter),
+    fetchAllItems<JobSummary>(context.api, '/jobs', runningFilter),
+  ]);
+  const isComplete =
+    differenceBy(runningJobs, datedJobs, job => job.id).length === 0;
+  const jobs = isComplete
+    ? datedJobs
+    : unionBy(datedJobs, await fetchDetails(runningFilter), job => job.id);
   jobs.forEach(job => context.jobCache.storeJob(job));
   removeOtherJobs(context, jobs);
   return jobs.map(toJobSummary);

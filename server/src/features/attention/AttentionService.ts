@@ -46,6 +46,7 @@ async function findJobGroup(
   filter: JobFilter,
 ): Promise<AttentionGroup<JobSummary>> {
   const { items, nextCursor } = await findJobPage(transaction, actor, {
+    details: false,
     ...filter,
     order: 'desc',
     limit: GROUP_SIZE,

@@ -27,13 +27,10 @@ const sortOrderSchema = z.int().min(0).max(LIMITS.tasksPerJob);
 export class JobReadService {
   constructor(private readonly database: Database) {}
 
-  listJobs(
-    actor: UserActor,
-    { details, ...query }: JobQuery,
-  ): Promise<Page<JobSummary>> {
+  listJobs(actor: UserActor, query: JobQuery): Promise<Page<JobSummary>> {
     return this.database.readAs(actor, async transaction => {
       const page = await findJobPage(transaction, actor, query);
-      const loadItems = details ? loadJobs : loadJobSummaries;
+      const loadItems = query.details ? loadJobs : loadJobSummaries;
       const items = await loadItems(transaction, page.items, actor);
       return { ...page, items };
     });

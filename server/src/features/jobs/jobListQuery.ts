@@ -2,6 +2,7 @@ import {
   dateSchema,
   idSchema,
   type JobQuery,
+  LIMITS,
   type Page,
 } from '@spruceline/contract';
 import type { SelectQueryBuilder } from 'typeorm';
@@ -79,10 +80,22 @@ export function createJobQuery(
   return query;
 }
 
+/** A page with details ends with the job that brings it to `LIMITS.tasksPerPage`. */
+function getDetailedPageSize(jobs: JobEntity[], limit: number): number {
+  let taskCount = 0;
+  for (const [index, job] of jobs.slice(0, limit).entries()) {
+    taskCount += job.taskCount;
+    if (taskCount >= LIMITS.tasksPerPage) {
+      return index + 1;
+    }
+  }
+  return limit;
+}
+
 export async function findJobPage(
   transaction: Transaction,
   actor: UserActor,
-  { limit, cursor, order, ...filter }: Omit<JobQuery, 'details'>,
+  { limit, cursor, order, details, ...filter }: JobQuery,
 ): Promise<Page<JobEntity>> {
   const query = createJobQuery(transaction, actor, filter);
   const dateColumn = getDateColumn(actor, filter);
@@ -104,7 +117,8 @@ export async function findJobPage(
     .getQueryAndParameters();
   // TypeORM takes longer to build the entities of a full page than the query takes.
   const jobs = await transaction.query<JobEntity>(sql, values);
-  return toPage(jobs, limit, ({ date, startTime, id }) => ({
+  const pageSize = details ? getDetailedPageSize(jobs, limit) : limit;
+  return toPage(jobs, pageSize, ({ date, startTime, id }) => ({
     date,
     time: startTime ?? END_OF_DAY,
     id,
