@@ -1,23 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import type { Customer } from '@spruceline/contract';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import writeExcelFile from 'write-excel-file/node';
-import { planImport } from '../../src/features/customers/import/plan/planImport';
-import { parseRows } from '../../src/features/customers/import/rows/parseRows';
-import { readTable } from '../../src/features/customers/import/table/readTable';
-
-async function planFile(content: string | Uint8Array) {
-  const table = await readTable(Buffer.from(content));
-  const customers: Customer[] = [];
-  const { problems } = await planImport(
-    parseRows(table),
-    { id: randomUUID(), customers: [] },
-    updates => customers.push(...updates.map(update => update.after)),
-  );
-  return { customers, problems };
-}
+import { planFile } from './planFile';
 
 const CLEAN_FILE =
   'Name,Contact,E-mail\nCafé Müller,Jana Vogt,jana@cafe.example\nHill Books,,\n';
@@ -165,48 +149,6 @@ describe('column names', () => {
       'Company,Phone (fax),Fax number,Phone\nAlder,111,222,',
     );
     expect(customers).toMatchObject([{ phone: '' }]);
-  });
-});
-
-describe('a workbook', () => {
-  test('gives number cells as text and coordinates as numbers', async () => {
-    const content = await writeExcelFile([
-      ['Customer list'],
-      [],
-      ['Customer no.', 'Customer', 'Phone', 'Latitude', 'Longitude'],
-      [1042, 'Alder', 4930555010012, 52.52, -1.5],
-    ]).toBuffer();
-    expect((await planFile(content)).customers).toMatchObject([
-      {
-        number: '1042',
-        phone: '4930555010012',
-        sites: [{ name: 'Alder', lat: 52.52, lng: -1.5 }],
-      },
-    ]);
-  });
-
-  test('is read from its customer sheet, and a second list is reported', async () => {
-    const content = await writeExcelFile([
-      { sheet: 'Cover', data: [['Exported by the office']] },
-      {
-        sheet: 'North',
-        data: [
-          ['Name', 'Phone'],
-          ['Alder', '333'],
-        ],
-      },
-      {
-        sheet: 'South',
-        data: [
-          ['Name', 'Phone'],
-          ['Birch', '444'],
-        ],
-      },
-    ]).toBuffer();
-    expect(await planFile(content)).toMatchObject({
-      customers: [{ name: 'Alder' }],
-      problems: [{ code: 'other_sheet', value: 'South' }],
-    });
   });
 });
 
