@@ -1,7 +1,10 @@
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
+import { createImage } from '../support/jobFixture';
 import { planFile } from './planFile';
+
+const photo = await createImage().jpeg().toBuffer();
 
 const CLEAN_FILE =
   'Name,Contact,E-mail\nCafé Müller,Jana Vogt,jana@cafe.example\nHill Books,,\n';
@@ -162,6 +165,9 @@ test.each([
   ['invalid_value', 'Name,Phone\nAlder,#NAME?'],
   ['summary_row', 'Name,Balance\n-----,-----'],
   ['summary_row', 'Name,Balance\nTOTAL,120.00'],
+  ['summary_row', 'First name,Last name,Company\nTotal,,'],
+  ['summary_row', 'First name,Last name,Company\n```'],
+  ['invalid_value', 'Name,Phone\nAlder\0,333'],
 ])('a row is left out as %s', async (code, content) => {
   expect(await planFile(content)).toMatchObject({
     customers: [],
@@ -177,6 +183,7 @@ test.each([
     'import_not_a_table',
     () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'),
   ],
+  ['a photo', 'import_not_a_table', () => photo],
   ['JSON', 'import_not_a_table', () => '[{"name": "Alder"}]'],
   [
     'a ZIP that is no workbook',

@@ -54,8 +54,8 @@ const SUMMARY_NAME_PATTERNS = [
   /^(?:(?:grand |sub)?totals?|(?:gesamt)?summe|gesamt):?[ \d]*$/,
   /^\(?\d+ (?:rows?|records?|customers?|clients?)(?: affected)?\)?$/,
   /^(?:exported|generated|printed) (?:on|at|by)\b/,
-  // A ruler, such as -----.
-  /^[-=_*~]*$/,
+  // A ruler, such as -----, or the fence of a pasted code block.
+  /^[-=_*~`]*$/,
 ];
 
 const {
@@ -169,9 +169,10 @@ function findLayoutFault(
   if (extraCell !== undefined) {
     return { code: 'extra_cells', value: extraCell };
   }
+  // In an address book, a footer's text is both the person's and the customer's name.
   const hasDetails =
     texts.id ||
-    texts.contactName ||
+    (texts.contactName !== '' && texts.contactName !== texts.name) ||
     texts.contactEmail.length > 0 ||
     texts.siteAddress;
   const isSummary =

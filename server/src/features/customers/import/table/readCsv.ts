@@ -14,8 +14,8 @@ const MAX_RECORD_COUNT = 10 * LIMITS.importRows;
 
 const SAMPLE_LENGTH = 100_000;
 
-// Binary data, PDF, markup or JSON.
-const OTHER_FORMAT = /\0|^\s*(?:%PDF|<[?!a-z]|\{|\[\s*[{"[])/i;
+// PDF, markup or JSON.
+const OTHER_FORMAT = /^\s*(?:%PDF|<[?!a-z]|\{|\[\s*[{"[])/i;
 
 function parseRows(text: string, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
@@ -125,7 +125,14 @@ export function readCsv(bytes: Buffer): Table {
   if (!match) {
     throw new ProblemError('import_empty');
   }
-  const { header, candidate } = match;
+  const { header, candidate, knownColumnCount } = match;
+  // Below a recognised header, a NUL character is the fault of one row.
+  const isBinary = (knownColumnCount > 0 ? header.cells.join() : text).includes(
+    '\0',
+  );
+  if (isBinary) {
+    throw new ProblemError('import_not_a_table');
+  }
   const rows = parseAllRows(text, candidate.delimiter).filter(
     row => row.number > header.number,
   );
