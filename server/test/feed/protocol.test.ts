@@ -2,30 +2,18 @@ import { once } from 'node:events';
 import { getJobsTopic } from '@spruceline/contract';
 import fc from 'fast-check';
 import type { Push } from 'phoenix';
-import { expect, onTestFinished, test } from 'vitest';
-import WebSocket from 'ws';
+import { expect, test } from 'vitest';
 import { createTestCompany } from '../support/companyFixture';
 import { joinFeed, openSocket } from '../support/feedClient';
 import { startTestServer } from '../support/testServer';
+import { openRawSocket } from './openRawSocket';
 
 const server = await startTestServer();
 const company = await createTestCompany(server);
 const contact = company.customerX.user;
 
-function openRawSocket(accessToken?: string) {
-  const tokenProtocols = accessToken
-    ? [`base64url.bearer.phx.${Buffer.from(accessToken).toString('base64url')}`]
-    : [];
-  const socket = new WebSocket(`${server.url}/socket/websocket?vsn=2.0.0`, [
-    'phoenix',
-    ...tokenProtocols,
-  ]);
-  onTestFinished(() => socket.terminate());
-  return socket;
-}
-
 async function getCloseCode(frame: string | Buffer) {
-  const socket = openRawSocket(contact.accessToken);
+  const socket = openRawSocket(server.url, contact.accessToken);
   await once(socket, 'open');
   socket.send(frame);
   const [closeCode] = await once(socket, 'close');
@@ -79,7 +67,7 @@ test.each([
   ['an unknown token', 'f'.repeat(64)],
   ['a token that contains NUL', 'a\0b'],
 ])('a handshake with %s is refused with 401', async (_name, accessToken) => {
-  const [error] = await once(openRawSocket(accessToken), 'error');
+  const [error] = await once(openRawSocket(server.url, accessToken), 'error');
 
   expect(error.message).toBe('Unexpected server response: 401');
 });
@@ -109,7 +97,7 @@ test('every random frame gets a reply or close code 1007', async () => {
 
   await fc.assert(
     fc.asyncProperty(frames, async frame => {
-      const socket = openRawSocket(contact.accessToken);
+      const socket = openRawSocket(server.url, contact.accessToken);
       await once(socket, 'open');
       socket.send(JSON.stringify(frame));
       const outcome = await Promise.race([
