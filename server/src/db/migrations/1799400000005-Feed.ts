@@ -74,15 +74,15 @@ export class Feed1799400000005 extends ForwardMigration {
 
     CREATE FUNCTION index_worker_events() RETURNS trigger
     LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN
-      IF NEW.audience = 'job' THEN
-        INSERT INTO worker_events SELECT NEW.company_id, user_id, NEW.seq FROM job_workers WHERE job_id = NEW.job_id;
-      ELSIF NEW.audience = 'recipient' THEN
-        INSERT INTO worker_events VALUES (NEW.company_id, NEW.recipient_id, NEW.seq);
-      END IF;
+      INSERT INTO worker_events
+      SELECT company_id, unnest(CASE audience
+        WHEN 'job' THEN ARRAY(SELECT user_id FROM job_workers WHERE job_id = new_events.job_id)
+        WHEN 'recipient' THEN ARRAY[recipient_id]
+      END), seq FROM new_events;
       RETURN NULL;
     END $$;
-    CREATE TRIGGER index_by_worker AFTER INSERT ON feed_events FOR EACH ROW
-      EXECUTE FUNCTION index_worker_events();
+    CREATE TRIGGER index_by_worker AFTER INSERT ON feed_events REFERENCING NEW TABLE AS new_events
+      FOR EACH STATEMENT EXECUTE FUNCTION index_worker_events();
 
     CREATE FUNCTION increment_access_version() RETURNS trigger
     LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
