@@ -1,8 +1,10 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { waitForDayChange } from '../../server/test/support/dayChange';
 import { addLaunchOptions, type AppOptions, createAppContext } from './appPage';
 import { type Backend, backend } from './backendClient';
 
 interface Fixtures {
+  dayChangeGuard: null;
   backend: Backend;
   /** A new company with an admin, two cleaners and two customers. */
   company: Awaited<ReturnType<Backend['createCompany']>>;
@@ -17,6 +19,15 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // With a timeout of its own, the wait does not count toward the test's.
+  dayChangeGuard: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+    async ({}, use) => {
+      await waitForDayChange();
+      await use(null);
+    },
+    { auto: true, timeout: 0 },
+  ],
   backend,
   company: async ({ backend }, use) => use(await backend.createCompany()),
   emptyCompany: async ({ backend }, use) =>

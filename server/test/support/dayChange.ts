@@ -18,7 +18,7 @@ export function isDayChangeNear(now: number) {
   );
 }
 
-/** Keeps a test file from spanning midnight or 06:00, when the jobs on Today change. */
+/** Keeps a browser test or a test file from spanning midnight or 06:00, when the jobs on Today change. */
 export async function waitForDayChange() {
   while (isDayChangeNear(Date.now())) {
     await setTimeout(1000);
