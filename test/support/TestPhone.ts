@@ -87,13 +87,14 @@ export class TestPhone {
   }
 
   /** Ends the app without notice and starts it on what was stored at that instant. */
-  async restart() {
+  async restart(overrides: Partial<MemoryDevice> = {}) {
     const { contents, connectivity, locationPermission } = this.device;
     this.device = createMemoryDevice({
       contents: structuredClone(contents),
       isOnline: connectivity.isOnline(),
       locationPermission,
     });
+    Object.assign(this.device, overrides);
     this.client.stop();
     this.client = new Client(this.network.url, this.device);
     await this.client.start();

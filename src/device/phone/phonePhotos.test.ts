@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { fileSystem } from '../../../test/support/nodeFileSystem';
 import { createPhoneCamera } from './phoneCamera';
 import { createPhoneFileStore } from './phoneFiles';
 
@@ -14,14 +14,6 @@ const PNG = await sharp({ create: { ...SIZE, channels: 3, background: 'red' } })
   .png()
   .toBuffer();
 const HEIC = Buffer.from('000000186674797068656963', 'hex');
-
-// Like react-native-fs, `unlink` rejects for a missing file.
-const fileSystem = {
-  exists: async path => existsSync(path),
-  mkdir: path => fs.mkdir(path, { recursive: true }),
-  unlink: fs.unlink,
-  writeFile: fs.writeFile,
-};
 
 let root, cacheDirectory, imageDirectory, files;
 
