@@ -64,6 +64,28 @@ test("a site with no position takes that of its last job's start", async () => {
   );
 });
 
+test.each([
+  [false, ['Archive site', 'Delete site']],
+  [true, ['Archive site']],
+])('a site with hasJobs %s offers %j', async (hasJobs, expectedLabels) => {
+  const lastStart = { ...position, date: '2026-03-02' };
+  await renderAdminApp(`${sitesPath}/depot`, {
+    customers: [customer],
+    routes: {
+      [`GET /customers/${customer.id}/summary`]: {
+        sites: [{ siteId: 'depot', hasJobs, lastStart }],
+      },
+    },
+  });
+  await screen.findByText('Use this position');
+
+  expect(
+    screen
+      .getAllByText(/^(Archive|Delete) site$/)
+      .map(label => label.props.children),
+  ).toEqual(expectedLabels);
+});
+
 test('text that is no position is marked', async () => {
   await renderAdminApp(`${sitesPath}/edit?siteId=depot`, {
     customers: [customer],

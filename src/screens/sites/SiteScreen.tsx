@@ -22,8 +22,8 @@ import { SPACE } from '../../theme/metrics';
 import type { StackScreenProps } from '../../types/routes/params';
 import { MissingRecord } from '../customers/MissingRecord';
 import { useSaveCustomerChanges } from '../customers/useSaveCustomerChanges';
-import { RemoveSiteButton } from './RemoveSiteButton';
 import { SiteLocationCard } from './SiteLocationCard';
+import { SiteStatusActions } from './SiteStatusActions';
 
 export function SiteScreen({
   navigation,
@@ -135,7 +135,7 @@ export function SiteScreen({
               ))}
             </SectionCard>
             {!site.archived && (
-              <RemoveSiteButton
+              <SiteStatusActions
                 customer={customer}
                 site={site}
                 canDelete={activity?.hasJobs === false}
