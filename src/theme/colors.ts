@@ -18,6 +18,7 @@ export const LIGHT_COLORS = {
   track: '#d4d4d4',
   ripple: 'rgba(0, 0, 0, 0.12)',
   softRipple: 'rgba(0, 0, 0, 0.05)',
+  underlay: 'rgba(0, 0, 0, 0.07)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   transparent: 'transparent',
 };
@@ -43,5 +44,6 @@ export const DARK_COLORS: Colors = {
   track: '#303030',
   ripple: 'rgba(255, 255, 255, 0.16)',
   softRipple: 'rgba(255, 255, 255, 0.12)',
+  underlay: 'rgba(255, 255, 255, 0.08)',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };

@@ -47,14 +47,14 @@ export function Touchable({
       onPress={() => onPress()}
       // A browser derives the lasting hover tint from it, under which text must keep its contrast.
       rippleColor={IS_BROWSER ? colors.softRipple : colors.ripple}
-      underlayColor={colors.ripple}
+      underlayColor={colors.underlay}
       style={[styles.clip, style]}
     >
       {({ pressed }) => (
         <>
           {pressed && IS_BROWSER && (
             <View
-              style={[styles.underlay, { backgroundColor: colors.ripple }]}
+              style={[styles.underlay, { backgroundColor: colors.underlay }]}
             />
           )}
           {children}
