@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import {
+  createCompletedJob,
   createStartedJob,
   reportIrregularity,
 } from '../server/test/support/jobFixture';
@@ -67,6 +68,33 @@ test('Reports leaves room for names at 900 px', async ({ demo, openApp }) => {
   ).toBeGreaterThan(120);
 });
 
+for (const locale of ['de-DE', 'es-ES']) {
+  test(`a week tile shows its whole status at 900 px in ${locale}`, async ({
+    company,
+    openApp,
+  }) => {
+    await createCompletedJob(company);
+    const page = await openApp(company.admin, {
+      path: 'jobs',
+      viewport: 'wide',
+      locale,
+    });
+
+    const layout = await page
+      .getByText(/^(Abgeschlossen|Completado)$/)
+      .evaluate(element => {
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        return {
+          lineCount: range.getClientRects().length,
+          overflowWidth: element.scrollWidth - element.clientWidth,
+        };
+      });
+
+    expect(layout).toEqual({ lineCount: 1, overflowWidth: 0 });
+  });
+}
+
 test('each day is a full touch target at 320 px', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, { path: 'jobs', viewport: 'narrow' });
   const getDayWidth = (role: 'tab' | 'checkbox' | 'button') =>
@@ -95,6 +123,27 @@ test('a screen whose code is still loading shows a spinner', async ({
   ).toBeVisible();
 });
 
+test('Retry opens a screen whose code could not be loaded', async ({
+  demo,
+  openApp,
+}) => {
+  const chunkUrl = /ReportScreen.*\.js$/;
+  const page = await openApp(demo.customer);
+  await expect(page.getByRole('tab', { name: 'Live' })).toBeVisible();
+  await page.route(chunkUrl, route => route.abort());
+  await page.goto(`jobs/${demo.signedJob.id}`);
+  await expect(page.getByRole('alert')).toContainText(
+    'This could not be loaded',
+  );
+  await page.unroute(chunkUrl);
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: demo.signedJob.siteName }),
+  ).toBeVisible();
+});
+
 test('the alert of a new irregularity leaves the actions of a page free', async ({
   company,
   openApp,
@@ -110,4 +159,24 @@ test('the alert of a new irregularity leaves the actions of a page free', async 
   await page.getByRole('button', { name: 'Plan a job' }).click();
 
   await expect(page.getByRole('heading', { name: 'Plan a job' })).toBeVisible();
+});
+
+test('the alert of a new irregularity leaves the title row of a phone free', async ({
+  company,
+  openApp,
+}) => {
+  const job = await createStartedJob(company);
+  const page = await openApp(company.admin);
+  await expect(page.getByRole('status', { name: 'Connection' })).toContainText(
+    'Live',
+  );
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await reportIrregularity(company.cleanerA, job, { severity: 'high' });
+
+  const alertBox = (await page.getByRole('alert').boundingBox())!;
+  const titleBox = (await page
+    .getByRole('heading', { name: 'Customers' })
+    .boundingBox())!;
+
+  expect(alertBox.y).toBeGreaterThan(titleBox.y + titleBox.height);
 });

@@ -16,8 +16,13 @@ export interface PlannedJob extends JobSummary {
   syncState: SyncState;
 }
 
+interface Props {
+  job: PlannedJob;
+  hideIcons?: boolean;
+}
+
 /** The status and marks of a job, lighter than badges so that a full week stays calm. */
-export function JobStatusLine({ job }: { job: PlannedJob }): ReactNode {
+export function JobStatusLine({ job, hideIcons }: Props): ReactNode {
   const { t } = useTranslation(['planning', 'common']);
   const marks: { label: string; icon: IconName; color: ColorName }[] = [
     {
@@ -46,11 +51,10 @@ export function JobStatusLine({ job }: { job: PlannedJob }): ReactNode {
     <View style={styles.line}>
       {marks.map(({ label, icon, color }) => (
         <Row key={icon} gap="xs" style={styles.shrink}>
-          <Icon name={icon} size={11} color={color} />
+          {!hideIcons && <Icon name={icon} size={11} color={color} />}
           <Text
             variant="caption"
             weight="medium"
-            numberOfLines={1}
             color={color}
             style={styles.shrink}
           >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsExtraWide } from '../../hooks/useIsExtraWide';
 import { joinParts } from '../../i18n/joinParts';
 import { useFormat } from '../../i18n/useFormat';
 import { RADIUS, SPACE } from '../../theme/metrics';
@@ -23,7 +24,9 @@ export function WeekJobTile({ job, onPress }: Props): ReactNode {
   const { formatClockTime, formatNames, formatPlannedStart } = useFormat();
   const colors = useColors();
   const isCancelled = job.status === 'cancelled';
-  const barColor = colors[STATUS_STYLES[job.displayStatus].color];
+  const { icon, color } = STATUS_STYLES[job.displayStatus];
+  // The longest status word needs a compact tile's whole width, so its icon moves up.
+  const isCompact = !useIsExtraWide();
   return (
     <Touchable
       aria-label={joinParts(
@@ -35,15 +38,20 @@ export function WeekJobTile({ job, onPress }: Props): ReactNode {
         t(`common:jobStatus.${job.displayStatus}`),
       )}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.surface }]}
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        { backgroundColor: colors.surface },
+      ]}
     >
-      <View style={[styles.bar, { backgroundColor: barColor }]} />
-      <View style={styles.content}>
-        <Row justify="space-between">
-          <Text variant="caption">
+      <View style={[styles.bar, { backgroundColor: colors[color] }]} />
+      <View style={styles.fill}>
+        <Row gap="xs">
+          <Text variant="caption" style={styles.fill}>
             {job.startTime ? formatClockTime(job.startTime) : t('form.anyTime')}
           </Text>
           {job.repeatId && <Icon name="repeat" size={10} color="inkMuted" />}
+          {isCompact && <Icon name={icon} size={11} color={color} />}
         </Row>
         <Text
           variant="label"
@@ -60,7 +68,7 @@ export function WeekJobTile({ job, onPress }: Props): ReactNode {
         )}
         <WorkerNames workers={job.workers} />
         <View style={styles.status}>
-          <JobStatusLine job={job} />
+          <JobStatusLine job={job} hideIcons={isCompact} />
         </View>
       </View>
     </Touchable>
@@ -76,8 +84,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     outlineOffset: -2,
   },
+  compactTile: { gap: 6, paddingLeft: 0, paddingRight: SPACE.xs },
   bar: { width: 3, borderRadius: SPACE.xs },
-  content: { flex: 1 },
+  fill: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   status: { marginTop: 'auto' },
 });

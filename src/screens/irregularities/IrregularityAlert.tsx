@@ -8,16 +8,13 @@ import { SEVERITY_COLORS } from '../../components/ui/domainIcons';
 import { IconButton } from '../../components/ui/IconButton';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { joinParts } from '../../i18n/joinParts';
 import { SIZE, SPACE } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { useNewIrregularities } from './useNewIrregularities';
 
-/** On a phone, the alert sits under the header's buttons, clear of the keyboard. */
-const TOP_OFFSET = 60;
-/** On a wide screen, a page's actions are at the top, so it sits above the footer and a toast. */
+/** A screen's title and actions are at the top, so the alert sits above the footer and a toast. */
 const BOTTOM_OFFSET = SIZE.tabBar + SIZE.control + SPACE.xxl;
 
 export function IrregularityAlert(): ReactNode {
@@ -25,7 +22,6 @@ export function IrregularityAlert(): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
   const now = useNow();
   const { irregularities, dismissAll } = useNewIrregularities();
   const irregularity =
@@ -48,12 +44,7 @@ export function IrregularityAlert(): ReactNode {
   return (
     <View
       role="alert"
-      style={[
-        styles.layer,
-        isWide
-          ? { bottom: insets.bottom + BOTTOM_OFFSET }
-          : { top: insets.top + TOP_OFFSET },
-      ]}
+      style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <SectionCard
         title={title}
