@@ -20,6 +20,15 @@ export async function fillFields(
   }
 }
 
+export async function editCustomer(
+  page: Page,
+  valuesByLabel: Record<string, string>,
+) {
+  await clickButton(page, 'Edit customer');
+  await fillFields(page, valuesByLabel);
+  await clickButton(page, 'Save');
+}
+
 /** Starts on a customer's record and ends on the new site's screen. */
 export async function addSite(page: Page, name: string, areaTypes: string[]) {
   await page.getByRole('button', { name: 'Add site' }).click();

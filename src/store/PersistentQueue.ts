@@ -81,6 +81,16 @@ export class PersistentQueue<Item extends QueueItem> {
     }
   }
 
+  /** Stores `item` in place of the one with its id, or throws StorageFullError. */
+  replace(item: Item): void {
+    this.saveItem(item);
+    this.store.setState({
+      items: this.getItems().map(other =>
+        other.id === item.id ? item : other,
+      ),
+    });
+  }
+
   remove(ids: readonly string[]): void {
     if (ids.length === 0) {
       return;

@@ -11,12 +11,15 @@ import { UnsentItemRow } from './UnsentItemRow';
 
 interface Props {
   group: UnsentGroup;
+  /** Given when the failed record can be corrected in its form. */
+  onEdit?: () => void;
   onRetry: () => void;
   onDiscard: () => void;
 }
 
 export function UnsentGroupCard({
   group,
+  onEdit,
   onRetry,
   onDiscard,
 }: Props): ReactNode {
@@ -49,12 +52,23 @@ export function UnsentGroupCard({
           />
           <Button
             compact
+            variant={onEdit ? 'outline' : undefined}
             icon="rotate-right"
             label={t('common:actions.retry')}
             aria-label={`${t('common:actions.retry')}: ${subject}`}
             onPress={onRetry}
             style={styles.button}
           />
+          {onEdit && (
+            <Button
+              compact
+              icon="pen"
+              label={t('common:actions.edit')}
+              aria-label={`${t('common:actions.edit')}: ${subject}`}
+              onPress={onEdit}
+              style={styles.button}
+            />
+          )}
         </Row>
       )}
     </SectionCard>

@@ -88,7 +88,7 @@ export function isCustomerWrite(write: Write): boolean {
   return write.previews?.[0]?.collection === COLLECTION;
 }
 
-function getChange({ previews }: Write): CustomerChange {
+export function getChange({ previews }: Write): CustomerChange {
   return (previews?.[0] as { fields: CustomerChange }).fields;
 }
 

@@ -6,6 +6,8 @@ import type {
   HistoryEntry,
 } from '@spruceline/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useUserContext } from '../core/clientContexts';
 import { useApi } from '../core/useApi';
 import { type PagedList, usePagedQuery } from '../core/usePagedQuery';
 import { useRefreshOnEvents } from '../core/useRefreshOnEvents';
@@ -34,6 +36,18 @@ export function useCompanyActivity():
   }).data;
 }
 
+/** False while the customer exists only in the outbox, where the server would answer 404. */
+function useIsOnServer(customerId: string): boolean {
+  return useStore(
+    useUserContext().outbox.store,
+    ({ items }) =>
+      !items.some(
+        ({ kind, recordId, isConfirmed }) =>
+          kind === 'customer.create' && recordId === customerId && !isConfirmed,
+      ),
+  );
+}
+
 /** Undefined until loaded. */
 export function useCustomerSummary(
   customerId: string,
@@ -44,6 +58,7 @@ export function useCustomerSummary(
   return useQuery({
     queryKey,
     queryFn: () => api.get<CustomerSummary>(`/customers/${customerId}/summary`),
+    enabled: useIsOnServer(customerId),
     // Events that arrive while the record is closed do not reach this query.
     staleTime: 0,
   }).data;
@@ -55,5 +70,6 @@ export function useCustomerHistory(
   return usePagedQuery({
     queryKey: customerKeys.history(customerId),
     path: `/customers/${customerId}/history`,
+    enabled: useIsOnServer(customerId),
   });
 }

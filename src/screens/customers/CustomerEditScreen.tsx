@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../data/customers/useCustomers';
+import { useRefusedCustomers } from '../../data/customers/useRefusedCustomers';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { StackScreenProps } from '../../types/routes/params';
@@ -16,6 +17,11 @@ export function CustomerEditScreen({
   const openTab = useOpenTab();
   const editedId = route.params?.customerId;
   const { customer, ...query } = useCustomer(editedId);
+  const refusedCustomers = useRefusedCustomers();
+  // Read once, so that the form keeps its text if the write leaves the outbox.
+  const [refusedCustomer] = useState(() =>
+    refusedCustomers.find(({ id }) => id === editedId),
+  );
 
   function openNewCustomer(customerId: string): void {
     if (isWide) {
@@ -25,13 +31,16 @@ export function CustomerEditScreen({
     }
   }
 
-  if (editedId !== undefined && !customer) {
+  if (editedId !== undefined && !customer && !refusedCustomer) {
     return <MissingRecord title={t('record.edit')} query={query} />;
   }
   return (
     <CustomerForm
       customer={customer}
-      onSaved={customer ? () => navigation.goBack() : openNewCustomer}
+      refusedCustomer={refusedCustomer}
+      onSaved={
+        editedId === undefined ? openNewCustomer : () => navigation.goBack()
+      }
     />
   );
 }

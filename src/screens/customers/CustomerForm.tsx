@@ -9,30 +9,41 @@ import { PhoneField } from '../../components/customers/PhoneField';
 import { bindTextField } from '../../components/form/bindField';
 import { Grid } from '../../components/layout/Grid';
 import { TextField } from '../../components/ui/TextField';
+import type { RefusedCustomer } from '../../data/customers/refusedCustomers';
 import { useIsWide } from '../../hooks/useIsWide';
 import { ContactEmailField } from '../contacts/ContactEmailField';
+import { RefusedCustomerNotice } from './RefusedCustomerNotice';
 import { useCustomerForm } from './useCustomerForm';
 
 interface Props {
   customer: Customer | undefined;
+  refusedCustomer: RefusedCustomer | undefined;
   onSaved: (customerId: string) => void;
 }
 
-export function CustomerForm({ customer, onSaved }: Props): ReactNode {
+export function CustomerForm({
+  customer,
+  refusedCustomer,
+  onSaved,
+}: Props): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const columnCount = useIsWide() ? 2 : 1;
   const { form, duplicates, confirmCreate, cancelCreate } = useCustomerForm(
     customer,
+    refusedCustomer,
     onSaved,
   );
 
   return (
     <LongForm form={form} title={t(customer ? 'record.edit' : 'form.newTitle')}>
+      {refusedCustomer && !customer && (
+        <RefusedCustomerNotice customer={refusedCustomer} />
+      )}
       <Grid columnCount={columnCount} gap="lg">
         <TextField
           label={t('field.name')}
-          autoFocus={!customer}
+          autoFocus={!customer && !refusedCustomer}
           autoCapitalize="words"
           autoComplete="off"
           {...bindTextField(form, 'name')}

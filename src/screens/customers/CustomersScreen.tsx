@@ -7,11 +7,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryState } from '../../components/ui/QueryState';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useCustomers } from '../../data/customers/useCustomers';
+import { useRefusedCustomers } from '../../data/customers/useRefusedCustomers';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { TabScreenProps } from '../../types/routes/params';
 import { CustomerList } from './CustomerList';
 import { CustomerListActions } from './CustomerListActions';
 import { CustomerRecord } from './CustomerRecord';
+import { RefusedCustomerNotice } from './RefusedCustomerNotice';
 
 export function CustomersScreen({
   navigation,
@@ -20,6 +22,8 @@ export function CustomersScreen({
   const { t } = useTranslation('records');
   const isWide = useIsWide();
   const { customers, ...query } = useCustomers();
+  // One at a time, so that the list keeps its space.
+  const [refusedCustomer] = useRefusedCustomers();
   const selectedCustomer =
     customers.find(customer => customer.id === route.params?.customerId) ??
     customers.find(customer => customer.active);
@@ -50,6 +54,16 @@ export function CustomersScreen({
       actions={<CustomerListActions />}
       scroll={customers.length === 0}
     >
+      {refusedCustomer && (
+        <RefusedCustomerNotice
+          customer={refusedCustomer}
+          onEdit={() =>
+            navigation.navigate('CustomerEdit', {
+              customerId: refusedCustomer.id,
+            })
+          }
+        />
+      )}
       <QueryState
         query={query}
         isEmpty={customers.length === 0}

@@ -2,6 +2,7 @@ import {
   type Customer,
   customerFieldsSchema,
   hasContactDetails,
+  type UpdateCustomer,
 } from '@spruceline/contract';
 import { pickChangedFields } from '../../components/form/pickChangedFields';
 import type { CustomerChange } from '../../data/customers/customerWrites';
@@ -15,7 +16,9 @@ export type CustomerFormValues = Record<
   string
 >;
 
-export function toCustomerFormValues(customer?: Customer): CustomerFormValues {
+export function toCustomerFormValues(
+  customer?: UpdateCustomer,
+): CustomerFormValues {
   return {
     name: customer?.name ?? '',
     number: customer?.number ?? '',

@@ -7,9 +7,11 @@ import {
   type Duplicate,
   findDuplicates,
 } from '../../data/customers/customerSearch';
-import type { CustomerChange } from '../../data/customers/customerWrites';
+import type { RefusedCustomer } from '../../data/customers/refusedCustomers';
+import { useCreateCustomer } from '../../data/customers/useCreateCustomer';
 import { useCustomers } from '../../data/customers/useCustomers';
 import { useDevice } from '../../device/DeviceContext';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import {
   customerFormSchema,
   type CustomerFormValues,
@@ -26,23 +28,30 @@ interface CustomerFormState {
   cancelCreate(): void;
 }
 
-/** Without `customer`, the form creates one. */
+/** Without `customer`, the form creates one, or corrects `refusedCustomer`. */
 export function useCustomerForm(
   customer: Customer | undefined,
+  refusedCustomer: RefusedCustomer | undefined,
   onSaved: (customerId: string) => void,
 ): CustomerFormState {
   const { t } = useTranslation('records');
   const device = useDevice();
-  const [id] = useState(() => customer?.id ?? device.createId());
+  const [id] = useState(
+    () => customer?.id ?? refusedCustomer?.id ?? device.createId(),
+  );
   const [initialCustomer] = useState(customer);
   const [duplicates, setDuplicates] = useState<Duplicate[]>([]);
   const allowsDuplicateRef = useRef(customer !== undefined);
   const { customers } = useCustomers();
   const saveChanges = useSaveCustomerChanges();
+  const createCustomer = useCreateCustomer();
+  const saveWrite = useSaveAction();
   const validateSchema = useValidator<CustomerFormValues>(customerFormSchema);
 
   const form = useFormik<CustomerFormValues>({
-    initialValues: toCustomerFormValues(initialCustomer),
+    initialValues: toCustomerFormValues(
+      initialCustomer ?? refusedCustomer?.fields,
+    ),
     validate: values => {
       const number = values.number.trim();
       const owner = customers.find(
@@ -68,10 +77,15 @@ export function useCustomerForm(
 
   function saveValues(values: CustomerFormValues): void {
     const fields = customerFormSchema.parse(values);
-    const changes: CustomerChange[] = initialCustomer
-      ? listCustomerChanges(initialCustomer, fields)
-      : [{ type: 'create_customer', id, fields }];
-    if (saveChanges({ id, name: fields.name }, ...changes)) {
+    // A retry can create the refused customer while this form is open.
+    const savedCustomer = initialCustomer ?? customer;
+    const isSaved = savedCustomer
+      ? saveChanges(
+          { id, name: fields.name },
+          ...listCustomerChanges(savedCustomer, fields),
+        )
+      : saveWrite(() => createCustomer(id, fields));
+    if (isSaved) {
       onSaved(id);
     } else {
       form.setSubmitting(false);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
@@ -8,6 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { useConnection } from '../../data/core/useConnection';
 import { useUnsentCounts } from '../../data/core/useUnsentWork';
+import { useRefusedCustomers } from '../../data/customers/useRefusedCustomers';
 import { useSyncStatus } from '../../data/sync/useSyncStatus';
 import { useIsWide } from '../../hooks/useIsWide';
 import { SPACE } from '../../theme/metrics';
@@ -15,10 +17,12 @@ import { LiveBadge } from '../shared/LiveBadge';
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
+  const navigation = useNavigation();
   const isWide = useIsWide();
   const connection = useConnection();
   const { unsentCount, failedCount } = useUnsentCounts();
   const { groups, sendNow, retryGroup, discardGroup } = useSyncStatus();
+  const refusedCustomers = useRefusedCustomers();
   const [discardRecordId, setDiscardRecordId] = useState<string | null>(null);
   const groupToDiscard = groups.find(
     group => group.recordId === discardRecordId && group.discardIds.length > 0,
@@ -53,6 +57,14 @@ export function SyncStatusScreen(): ReactNode {
         renderItem={({ item: group }) => (
           <UnsentGroupCard
             group={group}
+            onEdit={
+              refusedCustomers.some(({ id }) => id === group.recordId)
+                ? () =>
+                    navigation.navigate('CustomerEdit', {
+                      customerId: group.recordId,
+                    })
+                : undefined
+            }
             onRetry={() => retryGroup(group)}
             onDiscard={() => setDiscardRecordId(group.recordId)}
           />
