@@ -2,8 +2,9 @@ import { join } from 'node:path';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { MINUTE_MS, toSafeFileName } from '@spruceline/contract';
 import { Mutex } from 'es-toolkit';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
 import { Adapters } from '../../adapters/Adapters';
+import { WorkerPool } from '../../WorkerPool';
 import { ProblemError } from '../../http/ProblemError';
 import { runBulkStep } from '../../runBulkStep';
 import { getProofName, type Proof } from './Proof';
@@ -20,12 +21,8 @@ export class PdfRenderer implements OnApplicationShutdown {
   private pendingCount = 0;
 
   constructor(adapters: Adapters) {
-    this.pool = new Piscina({
+    this.pool = new WorkerPool({
       filename: join(adapters.workerDirectory, 'pdfWorker.mjs'),
-      minThreads: 0,
-      maxThreads: 1,
-      // Requests and the feed take precedence on a busy machine.
-      niceIncrement: 15,
       // Without a limit, V8 lets a long report's garbage grow the process.
       resourceLimits: {
         maxOldGenerationSizeMb: 384,

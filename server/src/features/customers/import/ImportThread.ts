@@ -6,8 +6,9 @@ import {
   type ImportResult,
   MINUTE_MS,
 } from '@spruceline/contract';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
 import { Adapters } from '../../../adapters/Adapters';
+import { WorkerPool } from '../../../WorkerPool';
 import { ProblemError } from '../../../http/ProblemError';
 import { runBulkStep } from '../../../runBulkStep';
 import type { WriteBatch, WriteContext } from '../store/writeBatch';
@@ -24,12 +25,8 @@ export class ImportThread implements OnApplicationShutdown {
   private readonly pool: Piscina;
 
   constructor(adapters: Adapters) {
-    this.pool = new Piscina({
+    this.pool = new WorkerPool({
       filename: join(adapters.workerDirectory, 'importWorker.mjs'),
-      minThreads: 0,
-      maxThreads: 1,
-      // Requests and the feed take precedence on a busy machine.
-      niceIncrement: 15,
       idleTimeout: MINUTE_MS,
       resourceLimits: HEAP_LIMITS,
     });
