@@ -4,7 +4,6 @@ import { createServer } from '../../server/src/createServer';
 import { readSettings } from '../../server/src/settings';
 import {
   createTestCompany,
-  type TestCompany,
   type TestUser,
 } from '../../server/test/support/companyFixture';
 import { readFeed } from '../../server/test/support/feedClient';
