@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   getCompanyDate,
   type Job,
+  type JobSummary,
   LIMITS,
   type Page,
 } from '@spruceline/contract';
@@ -21,17 +22,18 @@ export async function ensureVisibleJob(apiUrl: string): Promise<void> {
   );
   const api = createSessionClient(apiUrl, accessToken);
   const date = getCompanyDate(Date.now(), company.zoneOffsets);
-  const { data } = await api.get<Page<Job>>('/jobs', {
-    params: { from: date, to: date, details: true, limit: LIMITS.pageSize },
+  const { data } = await api.get<Page<JobSummary>>('/jobs', {
+    params: { from: date, to: date, limit: LIMITS.pageSize },
   });
   const visits = data.items.filter(job => job.siteName === SHOWCASE_SITE_NAME);
   const [visit] = visits;
   if (visit !== undefined && visits.every(job => job.status === 'completed')) {
+    const { data: job } = await api.get<Job>(`/jobs/${visit.id}`);
     await api.post('/jobs', {
       date,
       siteId: visit.siteId,
       workerIds: visit.workerIds,
-      tasks: visit.tasks.map(({ areaId, label }) => ({
+      tasks: job.tasks.map(({ areaId, label }) => ({
         id: randomUUID(),
         areaId,
         label,

@@ -1,6 +1,8 @@
 import { Logger } from '@nestjs/common';
 import { Piscina } from 'piscina';
 
+export type TaskOptions = Parameters<Piscina['run']>[1];
+
 /** One worker thread, which starts on demand. */
 export class WorkerPool<Input, Output> extends Piscina<Input, Output> {
   private readonly logger = new Logger(WorkerPool.name);
@@ -17,10 +19,7 @@ export class WorkerPool<Input, Output> extends Piscina<Input, Output> {
     });
   }
 
-  override run(
-    input: Input,
-    options?: Parameters<Piscina['run']>[1],
-  ): Promise<Output> {
+  override run(input: Input, options?: TaskOptions): Promise<Output> {
     return super.run(input, {
       ...options,
       signal: this.abortController.signal,

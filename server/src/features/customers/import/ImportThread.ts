@@ -8,7 +8,7 @@ import {
 } from '@spruceline/contract';
 import type { Piscina } from 'piscina';
 import { Adapters } from '../../../adapters/Adapters';
-import { WorkerPool } from '../../../WorkerPool';
+import { type TaskOptions, WorkerPool } from '../../../WorkerPool';
 import { ProblemError } from '../../../http/ProblemError';
 import { runBulkStep } from '../../../runBulkStep';
 import type { WriteBatch, WriteContext } from '../store/writeBatch';
@@ -76,7 +76,7 @@ export class ImportThread implements OnApplicationShutdown {
     transferList: Transferable[],
   ): Promise<Value> {
     const reply: WorkerReply<Value> = await this.pool
-      .run(input, { name, transferList })
+      .run(input, { name, transferList } as TaskOptions)
       .catch((error: NodeJS.ErrnoException) => {
         throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
           ? new ProblemError('import_too_large')
