@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { addDays } from '@spruceline/contract';
 import {
   createCompletedJob,
@@ -11,10 +10,7 @@ import {
 } from '../../server/test/support/jobFixture';
 import { VIEWPORTS } from '../support/appPage';
 import { expect, expectAccessible, test } from '../support/fixtures';
-
-function getHeadline(page: Page) {
-  return page.getByRole('heading', { level: 1 });
-}
+import { getHeadline } from '../support/liveFeedFixtures';
 
 test("a customer downloads no other language and no other role's strings", async ({
   company,

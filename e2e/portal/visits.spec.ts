@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { addDays } from '@spruceline/contract';
 import {
   completeJob,
@@ -10,10 +9,7 @@ import {
   tickTask,
 } from '../../server/test/support/jobFixture';
 import { expect, test } from '../support/fixtures';
-
-function getHeadline(page: Page) {
-  return page.getByRole('heading', { level: 1 });
-}
+import { getHeadline } from '../support/liveFeedFixtures';
 
 test('the headline follows a visit from its planning to its result', async ({
   company,

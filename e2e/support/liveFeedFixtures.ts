@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { type Job } from '@spruceline/contract';
 import { chunk, range } from 'es-toolkit';
 import type { TestCompany } from '../../server/test/support/companyFixture';
 import {
   changeTasks,
+  createTaskRequest,
   createTick,
   requireSuccess,
 } from '../../server/test/support/jobFixture';
@@ -38,6 +38,10 @@ export const test = baseTest.extend<{
     }),
 });
 
+export function getHeadline(page: Page) {
+  return page.getByRole('heading', { level: 1 });
+}
+
 export function getBadge(page: Page) {
   return page.getByRole('status', { name: 'Connection' });
 }
@@ -56,11 +60,9 @@ export function readTitles(page: Page) {
 }
 
 export function createTasks(company: TestCompany, taskCount: number) {
-  return range(taskCount).map(index => ({
-    id: randomUUID(),
-    areaId: company.customerX.areas[0].id,
-    label: `Desk ${index}`,
-  }));
+  return range(taskCount).map(index =>
+    createTaskRequest(company, `Desk ${index}`),
+  );
 }
 
 export async function tickTasks(

@@ -53,16 +53,19 @@ export function planJob(
   );
 }
 
+/** A task of `POST /jobs`, in customer X's first area. */
+export function createTaskRequest(company: TestCompany, label: string) {
+  return { id: randomUUID(), areaId: company.customerX.areas[0]!.id, label };
+}
+
 export function planJobWithTasks(
   company: TestCompany,
   taskCount: number,
   workerIds = [company.cleanerA.id],
 ) {
-  const tasks = range(taskCount).map(index => ({
-    id: randomUUID(),
-    areaId: company.customerX.areas[0]!.id,
-    label: `Task ${index + 1}`,
-  }));
+  const tasks = range(taskCount).map(index =>
+    createTaskRequest(company, `Task ${index + 1}`),
+  );
   return planJob(company, { tasks, workerIds });
 }
 

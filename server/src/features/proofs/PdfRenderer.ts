@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { MINUTE_MS, toSafeFileName } from '@spruceline/contract';
 import { Mutex } from 'es-toolkit';
-import type { Piscina } from 'piscina';
 import { Adapters } from '../../adapters/Adapters';
 import { WorkerPool } from '../../WorkerPool';
 import { ProblemError } from '../../http/ProblemError';
@@ -15,7 +14,7 @@ const RETRY_AFTER_SECONDS = 10;
 /** Renders on one worker thread, so the event loop keeps serving the feed. */
 @Injectable()
 export class PdfRenderer implements OnApplicationShutdown {
-  private readonly pool: Piscina<Proof, Uint8Array>;
+  private readonly pool: WorkerPool<Proof, Uint8Array>;
   /** Renders queue here, so an import or export waits for one of them at most. */
   private readonly mutex = new Mutex();
   private pendingCount = 0;
