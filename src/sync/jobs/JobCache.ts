@@ -26,6 +26,7 @@ import {
   applyEventToJob,
   applyEventToSummary,
   hasIrregularity,
+  keepConfirmedRecords,
   linkImage,
   mergeIrregularity,
   mergeTasks,
@@ -56,11 +57,14 @@ export class JobCache {
     if (this.getJob(job.id) === undefined) {
       this.queryClient.setQueryData(jobKeys.detail(job.id), job);
     }
-    this.updateDetail(job.id, current =>
-      current && current.revision > job.revision
+    this.updateDetail(job.id, current => {
+      if (!current) {
+        return job;
+      }
+      return current.revision > job.revision
         ? current
-        : replaceEqualDeep(current, job),
-    );
+        : replaceEqualDeep(current, keepConfirmedRecords(job, current));
+    });
     this.copyDetailToLists(job.id);
     void this.refreshIfOutdated(job.id);
   }

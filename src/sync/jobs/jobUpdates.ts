@@ -53,6 +53,25 @@ export function linkImage(job: Job, targetId: string, url: string): Job {
   };
 }
 
+/**
+ * Adds the irregularities and image URLs that only `cachedJob` has. The server
+ * confirms them without a revision and never removes them, so `job` predates them.
+ */
+export function keepConfirmedRecords(job: Job, cachedJob: Job): Job {
+  const { signature, irregularities } = cachedJob;
+  let mergedJob = signature?.imageUrl
+    ? linkImage(job, signature.id, signature.imageUrl)
+    : job;
+  for (const irregularity of irregularities) {
+    if (!hasIrregularity(job, irregularity.id)) {
+      mergedJob = mergeIrregularity(mergedJob, irregularity);
+    } else if (irregularity.photoUrl) {
+      mergedJob = linkImage(mergedJob, irregularity.id, irregularity.photoUrl);
+    }
+  }
+  return mergedJob;
+}
+
 export function applyEventToSummary(
   job: JobSummary,
   event: JobEvent,
