@@ -118,6 +118,13 @@ test('the notes of several rows are all kept', async () => {
   expect(customers).toMatchObject([{ notes: 'Pays late\nHas a dog' }]);
 });
 
+test('a note that repeats beside a second notes column is stored once', async () => {
+  const { customers } = await importFiles(
+    'Name,Notes,Remarks\nAlder,Pays late,Has a dog\nAlder,Pays late,No lift',
+  );
+  expect(customers).toMatchObject([{ notes: 'Pays late\nHas a dog\nNo lift' }]);
+});
+
 test('an empty cell erases nothing', async () => {
   const header = 'Name,Notes,Contact,Phone,Site,Address,Lat,Lng';
   const result = await importFiles(

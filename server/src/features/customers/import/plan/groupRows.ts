@@ -4,7 +4,7 @@ import {
   type ImportProblem,
   LIMITS,
 } from '@spruceline/contract';
-import { partition, uniq } from 'es-toolkit';
+import { partition, union } from 'es-toolkit';
 import { toNumberKey, toPlainNumber } from '../rows/cellValues';
 import type { ImportRow } from '../rows/parseRows';
 import { createRowProblem, type RowFault } from '../rows/rowProblems';
@@ -47,10 +47,13 @@ function addRow(group: RowGroup, row: ImportRow): RowFault | undefined {
       value: String(row[conflictingField]),
     };
   }
-  const notes =
-    row.notes === '' ? group.notes : uniq([...group.notes, row.notes]);
+  const notes = union(group.notes, row.noteParagraphs);
   if (notes.join('\n').length > LIMITS.notesLength) {
-    return { code: 'too_long', field: 'notes', value: row.notes };
+    return {
+      code: 'too_long',
+      field: 'notes',
+      value: row.noteParagraphs.join('\n'),
+    };
   }
   group.rows.push(row);
   group.notes = notes;

@@ -63,10 +63,8 @@ export class RowReader {
     return toSingleLine(this.listFilledCells(cells, field)[0]?.text ?? '');
   }
 
-  readParagraphs(cells: string[], field: ImportField): string {
-    return uniq(this.listFilledCells(cells, field).map(cell => cell.text)).join(
-      '\n',
-    );
+  readParagraphs(cells: string[], field: ImportField): string[] {
+    return uniq(this.listFilledCells(cells, field).map(cell => cell.text));
   }
 
   readAddress(cells: string[], field: ImportField): string {

@@ -42,7 +42,7 @@ export interface ImportRow {
   number: string;
   billingAddress: string;
   orderReference: string;
-  notes: string;
+  noteParagraphs: string[];
   active?: boolean;
   contacts: ContactEntry[];
   site?: SiteEntry;
@@ -91,7 +91,7 @@ function readTexts(reader: RowReader, cells: string[]): RowTexts {
     number: omitPlaceholder(reader.readLine(cells, 'number')),
     billingAddress: reader.readAddress(cells, 'billingAddress'),
     orderReference: reader.readLine(cells, 'orderReference'),
-    notes: reader.readParagraphs(cells, 'notes'),
+    notes: reader.readParagraphs(cells, 'notes').join('\n'),
     active: reader.readLine(cells, 'active'),
     contactName: reader.readPersonName(cells),
     contactRole: reader.readLine(cells, 'contactRole'),
@@ -101,7 +101,7 @@ function readTexts(reader: RowReader, cells: string[]): RowTexts {
     siteAddress: toAddressLine(reader.readAddress(cells, 'siteAddress')),
     lat: omitPlaceholder(reader.readLine(cells, 'lat')),
     lng: omitPlaceholder(reader.readLine(cells, 'lng')),
-    accessNotes: reader.readParagraphs(cells, 'accessNotes'),
+    accessNotes: reader.readParagraphs(cells, 'accessNotes').join('\n'),
     siteArchived: reader.readLine(cells, 'siteArchived'),
   };
 }
@@ -196,7 +196,11 @@ function toSiteEntry(texts: RowTexts): SiteEntry | undefined {
   };
 }
 
-function toImportRow(rowNumber: number, texts: RowTexts): ImportRow {
+function toImportRow(
+  rowNumber: number,
+  texts: RowTexts,
+  noteParagraphs: string[],
+): ImportRow {
   const [firstEmail, ...otherEmails] = texts.contactEmail;
   const contacts = [
     {
@@ -214,7 +218,7 @@ function toImportRow(rowNumber: number, texts: RowTexts): ImportRow {
     number: texts.number,
     billingAddress: texts.billingAddress,
     orderReference: texts.orderReference,
-    notes: texts.notes,
+    noteParagraphs,
     active: parseBoolean(texts.active),
     contacts: contacts.filter(hasContactDetails),
     site: toSiteEntry(texts),
@@ -251,7 +255,8 @@ export function parseRows(
     if (fault) {
       problems.push(createRowProblem(row.number, texts.name, fault));
     } else {
-      rows.push(toImportRow(row.number, texts));
+      const noteParagraphs = reader.readParagraphs(row.cells, 'notes');
+      rows.push(toImportRow(row.number, texts, noteParagraphs));
     }
   }
   return { rows, problems };
