@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isAxiosError } from 'axios';
+import { compact } from 'es-toolkit';
 import { WORKERS } from '../demo/content/workers';
 import { TEST_LOGINS } from '../demo/testLogins';
 import { CrewMember } from './CrewMember';
@@ -14,6 +15,14 @@ const CREW = Object.values(WORKERS).filter(
 function tolerateRestart(error: unknown): true {
   if (isAxiosError(error) && error.response === undefined) {
     return true;
+  }
+  throw error;
+}
+
+/** A demo worker may have been deactivated, or have changed their password. */
+function tolerateRefusedSignIn(error: unknown): null {
+  if (isAxiosError(error) && (error.status === 401 || error.status === 403)) {
+    return null;
   }
   throw error;
 }
@@ -53,14 +62,13 @@ export class PretendCrew {
     this.onStop();
   }
 
-  /** Omits a worker whom an admin has deactivated. */
   private async signInMembers(): Promise<CrewMember[]> {
-    const results = await Promise.allSettled(
-      CREW.map(worker => CrewMember.signIn(this.apiUrl, worker)),
+    const members = await Promise.all(
+      CREW.map(worker =>
+        CrewMember.signIn(this.apiUrl, worker).catch(tolerateRefusedSignIn),
+      ),
     );
-    return results.flatMap(result =>
-      result.status === 'fulfilled' ? [result.value] : [],
-    );
+    return compact(members);
   }
 
   private async workUntilIdle(
