@@ -23,7 +23,8 @@ const FORMAT_BY_SEPARATOR = {
   semicolon: { delimiter: ';', decimalMark: ',' },
 };
 
-const ROWS_PER_CHUNK = 100;
+/** A tick waits for one chunk at each of its database round trips. */
+const ROWS_PER_CHUNK = 25;
 
 const logger = new Logger('CsvResponse');
 

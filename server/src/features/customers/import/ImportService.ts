@@ -11,6 +11,7 @@ import type { UserActor } from '../../../db/Actor';
 import { Database } from '../../../db/Database';
 import type { Transaction } from '../../../db/Transaction';
 import { FileQueue } from '../../../http/FileQueue';
+import { runBulkStep } from '../../../runBulkStep';
 import { listCustomerIds, SELECT_CUSTOMERS } from '../store/customerQueries';
 import { CustomerStore } from '../store/CustomerStore';
 import { ImportThread } from './ImportThread';
@@ -27,9 +28,11 @@ async function createPlanRequest(
     await listCustomerIds(transaction, companyId),
     LIMITS.pageSize,
   )) {
-    const [page] = await transaction.query<{ json: string }>(
-      `SELECT json_agg(customer)::text AS json FROM (${SELECT_CUSTOMERS} WHERE customers.id = ANY ($1)) customer`,
-      [ids],
+    const [page] = await runBulkStep(() =>
+      transaction.query<{ json: string }>(
+        `SELECT json_agg(customer)::text AS json FROM (${SELECT_CUSTOMERS} WHERE customers.id = ANY ($1)) customer`,
+        [ids],
+      ),
     );
     customerPages.push(new TextEncoder().encode(page?.json).buffer);
   }
