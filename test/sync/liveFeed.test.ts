@@ -64,6 +64,30 @@ test('a completed job moves from the pending list to the completed list', async 
   expect(getPendingJobs()).toEqual([]);
 });
 
+test('a tick that is restored after sign-off updates the last entry of the open job', async () => {
+  const { company, viewer, phone, job, actions, taskIds, readServerJob } =
+    await createViewerFixture();
+  await viewer.openJob(job.id);
+  actions.startJob();
+  actions.setTaskDone(taskIds[0], true);
+  await phone.waitUntilDrained();
+  phone.device.setOnline(false);
+  actions.setTaskDone(taskIds[0], false);
+  actions.setTaskDone(taskIds[0], true);
+  await company.cleanerB.post(`/jobs/${job.id}/complete`, {
+    at: new Date().toISOString(),
+    skipReason: 'Nobody on site',
+  });
+
+  phone.device.setOnline(true);
+  await phone.waitUntilDrained();
+
+  const { lastEntryAt, revision } = await readServerJob();
+  await expect
+    .poll(() => viewer.getJob(job.id), POLL)
+    .toMatchObject({ status: 'completed', lastEntryAt, revision });
+});
+
 test("an event that overtakes a list's first response is applied to it", async () => {
   const { viewer, actions } = await createViewerFixture();
   const delayReplyUntil = new Promise(resolve =>

@@ -72,6 +72,16 @@ export function keepConfirmedRecords(job: Job, cachedJob: Job): Job {
   return mergedJob;
 }
 
+/** Uses `event.at`: a tick that is restored after sign-off keeps its signed `doneAt`. */
+function getLastEntryAfterEvent(
+  job: JobSummary,
+  event: JobEvent,
+): string | null {
+  return event.type === 'task_done' || event.type === 'irregularity_created'
+    ? getLastEntryAt(job, event.at)
+    : job.lastEntryAt;
+}
+
 export function applyEventToSummary(
   job: JobSummary,
   event: JobEvent,
@@ -80,12 +90,10 @@ export function applyEventToSummary(
   if ('job' in event) {
     return { ...event.job, revision };
   }
-  const isEntry =
-    event.type === 'task_done' || event.type === 'irregularity_created';
   return {
     ...job,
     revision,
-    lastEntryAt: isEntry ? getLastEntryAt(job, event.at) : job.lastEntryAt,
+    lastEntryAt: getLastEntryAfterEvent(job, event),
     ...('task' in event && {
       doneCount: event.doneCount,
       taskCount: event.taskCount,
@@ -102,7 +110,11 @@ export function applyEventToJob(job: Job, event: JobEvent): Job {
   switch (event.type) {
     case 'task_done':
     case 'task_undone':
-      return { ...mergeTasks(job, [event.task]), revision };
+      return {
+        ...mergeTasks(job, [event.task]),
+        lastEntryAt: getLastEntryAfterEvent(job, event),
+        revision,
+      };
     case 'irregularity_created':
     case 'irregularity_resolved':
       return { ...mergeIrregularity(job, event.irregularity), revision };
