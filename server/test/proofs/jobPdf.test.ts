@@ -223,7 +223,7 @@ test.each([
   expect((await user.get(`/jobs/${job.id}/report.pdf`)).status).toBe(404);
 });
 
-test('is refused with 429 while the render queue is full', async () => {
+async function renderConcurrently(renderCount: number) {
   const renderer = new PdfRenderer({
     workerDirectory: inject('buildDirectory'),
   });
@@ -232,8 +232,15 @@ test('is refused with 429 while the render queue is full', async () => {
   const proof = await server.database.readAs(admin.actor, transaction =>
     readJobProof(transaction, job.id, 'en'),
   );
+  return Promise.all(range(renderCount).map(() => renderer.renderFile(proof)));
+}
 
-  const renders = Promise.all(range(60).map(() => renderer.renderFile(proof)));
+test('queues 50 renders behind the running one', async () => {
+  expect(await renderConcurrently(51)).toHaveLength(51);
+});
+
+test('is refused with 429 while the render queue is full', async () => {
+  const renders = renderConcurrently(52);
 
   await expect(renders).rejects.toMatchObject({ problem: { status: 429 } });
 });

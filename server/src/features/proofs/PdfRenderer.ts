@@ -16,7 +16,8 @@ export class PdfRenderer implements OnApplicationShutdown {
   /** Renders queue here, so an import or export waits for one of them at most. */
   private readonly queue = new BoundedQueue({
     concurrency: 1,
-    capacity: MAX_PENDING_RENDERS,
+    // The capacity includes the running render.
+    capacity: MAX_PENDING_RENDERS + 1,
     capacityLabel: `${MAX_PENDING_RENDERS} queued PDFs`,
   });
 
