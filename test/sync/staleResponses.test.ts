@@ -27,7 +27,7 @@ async function holdResponse(
   let releaseReply;
   const delayReplyUntil = new Promise(resolve => (releaseReply = resolve));
   network.requests.length = 0;
-  network.injectFault(route, { delayReplyUntil });
+  network.injectFault(route, { delayReplyUntil }, Infinity);
   const request = sendRequest();
   await waitUntil(
     'the server has responded',
